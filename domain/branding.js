@@ -1,0 +1,1 @@
+export const DEFAULT_BRANDING = { primaryColor: "#14532d", accentColor: "#f97316", ticketHeader: "", ticketFooter: "" };

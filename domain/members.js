@@ -1,0 +1,19 @@
+import { DomainError } from "./DomainError.js";
+
+export function isAdmin(member) {
+  return member.role === "admin";
+}
+
+export function canServeDepartment(member, departmentId) {
+  return isAdmin(member) || member.departmentIds.includes(departmentId);
+}
+
+export function assertAdmin(member) {
+  if (!isAdmin(member)) throw new DomainError("ADMIN_REQUIRED", `role is "${member.role}"; "admin" is required`);
+}
+
+export function assertCanServeDepartment(member, departmentId) {
+  if (!canServeDepartment(member, departmentId)) {
+    throw new DomainError("DEPARTMENT_FORBIDDEN", `departmentId ${departmentId} is not in member.departmentIds`);
+  }
+}
