@@ -1,0 +1,3 @@
+// PLACEHOLDER: the owner overwrites this file.
+export const displayActions = {};
+export const pairingActions = {};
