@@ -1,0 +1,4 @@
+/** A browser tab has no orientation lock or system bars. */
+export function createBrowserScreen() {
+  return { KeepAwake: () => null, FullScreenLandscape: () => null };
+}

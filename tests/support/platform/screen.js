@@ -1,0 +1,24 @@
+import { useEffect } from "react";
+
+/** `windowState` holds the settings that are currently applied. */
+export function createFakeScreen() {
+  const windowState = { isKeptAwake: false, isFullScreenLandscape: false };
+
+  function createSettingComponent(settingName) {
+    return function WindowSetting() {
+      useEffect(() => {
+        windowState[settingName] = true;
+        return () => {
+          windowState[settingName] = false;
+        };
+      }, []);
+      return null;
+    };
+  }
+
+  return {
+    windowState,
+    KeepAwake: createSettingComponent("isKeptAwake"),
+    FullScreenLandscape: createSettingComponent("isFullScreenLandscape"),
+  };
+}
