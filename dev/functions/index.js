@@ -14,6 +14,6 @@ export const { handleAuthAction, handleCompanyAction, handleQueueAction, handleR
       smtpUrl: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
       fromAddress: "Callboard <no-reply@callboard.test>",
     }),
-    receiptVerifiers: createFakeReceiptVerifiers({ getCurrentTime: Date.now }),
+    receiptVerifiers: createFakeReceiptVerifiers(),
     getCurrentTime: Date.now,
   });
