@@ -1,0 +1,17 @@
+import { View } from "react-native";
+import { styles } from "../styles/Stat.styles";
+import Text from "./Text";
+
+/** One of several figures in a row of a Card. */
+export default function Stat({ label, value, tone }) {
+  return (
+    <View accessible style={styles.stat}>
+      <Text variant="number" tone={tone}>
+        {value}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
