@@ -9,6 +9,9 @@ const HANDOVER_SEC = 30;
 // A sample is capped at this multiple of the median, so that one forgotten Done does not inflate the estimate.
 const OUTLIER_FACTOR = 6;
 
+// The relative error of the mean cycle that no sample reveals, such as no-shows and a different handover time.
+const MODEL_ERROR = 0.04;
+
 // The half-width of the range, in standard deviations.
 const RANGE_Z_SCORE = 1.4;
 
@@ -38,8 +41,9 @@ export function estimateWait({ waitingAheadCount, queueStats }) {
   // The token is called after every token ahead, and after the remaining half of a service in progress.
   const cycleCount = waitingAheadCount + 0.5;
   const expectedSec = (cycleCount * meanSec) / openCounterIds.length;
-  // The first term is the variance of the cycles themselves; the second is the sampling error of their mean.
-  const totalVariance = variance * (waitingAheadCount + 1 + cycleCount ** 2 / recentServiceSecs.length);
+  // The variances of single cycles add up, whereas an error in their mean is repeated in every cycle.
+  const varianceOfMean = variance / recentServiceSecs.length + (meanSec * MODEL_ERROR) ** 2;
+  const totalVariance = variance * (waitingAheadCount + 1) + varianceOfMean * cycleCount ** 2;
   const marginSec = (RANGE_Z_SCORE * Math.sqrt(totalVariance)) / openCounterIds.length;
 
   return {
@@ -49,6 +53,5 @@ export function estimateWait({ waitingAheadCount, queueStats }) {
 }
 
 export function formatWaitEstimate({ minMinutes, maxMinutes }) {
-  if (minMinutes === 0) return `under ${maxMinutes} min`;
-  return minMinutes === maxMinutes ? `${maxMinutes} min` : `${minMinutes}–${maxMinutes} min`;
+  return minMinutes === 0 ? `under ${maxMinutes} min` : `${minMinutes}–${maxMinutes} min`;
 }
