@@ -15,28 +15,31 @@ export default function TextField({
   trailing,
   value,
   onChange,
-  onBlur,
+  isDisabled = false,
   style,
   inputStyle,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
 
-  function handleBlur() {
-    setIsFocused(false);
-    onBlur?.();
-  }
-
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
-      <View style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          Boolean(error) && styles.invalidBox,
+          isDisabled && styles.disabledBox,
+        ]}
+      >
         {icon && <Icon name={icon} color={colors.textMuted} />}
         <TextInput
           aria-label={label}
           value={String(value ?? "")}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
+          readOnly={isDisabled}
           placeholderTextColor={colors.textMuted}
           style={[styles.value, styles.input, inputStyle]}
           {...inputProps}

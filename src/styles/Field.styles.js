@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
   },
   focusedBox: { borderColor: colors.ink, outlineColor: colors.ink, outlineStyle: "solid", outlineWidth: 1 },
   invalidBox: { borderColor: tones.failure.text, outlineColor: tones.failure.text },
+  disabledBox: { borderColor: colors.border, backgroundColor: colors.page },
   value: { flex: 1, minWidth: 0, paddingVertical: spacing.md, fontSize: 16, color: colors.ink },
   // The box draws the focus outline.
   input: { alignSelf: "stretch", paddingHorizontal: 0, outlineStyle: "solid", outlineWidth: 0 },

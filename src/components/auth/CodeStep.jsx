@@ -1,0 +1,54 @@
+import { verifyCodeSchema } from "../../../domain/schemas/signIn";
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from "../../../domain/signIn";
+import { useActionForm } from "../../hooks/useActionForm";
+import { styles } from "../../styles/auth/CodeStep.styles";
+import Button from "../Button";
+import FormError from "../FormError";
+import FormField from "../FormField";
+import Text from "../Text";
+import ResendCodeButton from "./ResendCodeButton";
+
+/** Exchanges the code sent to `email` for a custom token through `api`, and awaits `onCustomToken`. */
+export default function CodeStep({ api, email, onCustomToken }) {
+  const form = useActionForm({
+    schema: verifyCodeSchema,
+    defaultValues: { email, code: "" },
+    onSubmit: async (parameters) => {
+      const { customToken } = await api.auth.verifyCode(parameters);
+      await onCustomToken(customToken);
+    },
+  });
+
+  // The TextInput has no maxLength, which would truncate a pasted code that contains spaces.
+  function handleCodeChange(text) {
+    const code = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+    if (code === form.getValues("code")) return;
+    form.setValue("code", code);
+    form.clearErrors("code");
+    if (code.length === SIGN_IN_CODE_LENGTH) form.submit();
+  }
+
+  return (
+    <>
+      <Text tone="secondary">
+        We sent a code to <Text style={styles.email}>{email}</Text>. It works for {SIGN_IN_CODE_LIFETIME_MINUTES}{" "}
+        minutes.
+      </Text>
+      <FormField
+        form={form}
+        name="code"
+        label={`${SIGN_IN_CODE_LENGTH}-digit code`}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        maxFontSizeMultiplier={1.3}
+        inputStyle={styles.codeInput}
+        onChange={handleCodeChange}
+        onSubmitEditing={form.submit}
+      />
+      <FormError form={form} />
+      <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+      <ResendCodeButton api={api} email={email} onCodeSent={() => form.reset({ email, code: "" })} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { createCompanySchema } from "../../../domain/schemas/company";
+import { getDefaultDisplayName } from "../../../domain/schemas/member";
+import { useActionForm } from "../../hooks/useActionForm";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useSession } from "../../hooks/useSession";
+import Button from "../Button";
+import FormError from "../FormError";
+import FormField from "../FormField";
+import ResetHourField from "../ResetHourField";
+import Screen from "../Screen";
+import TimeZoneField from "../TimeZoneField";
+import DisplayNameField from "./DisplayNameField";
+
+/** `notices` appear above the fields, and `children` below them. */
+export default function CreateCompanyForm({ notices, screenProps, children }) {
+  const { api, platform } = useRuntime();
+  const { user } = useSession();
+  const form = useActionForm({
+    schema: createCompanySchema,
+    defaultValues: {
+      name: "",
+      displayName: getDefaultDisplayName(user.email),
+      timeZone: platform.device.getTimeZone(),
+      resetHour: 0,
+    },
+    onSubmit: api.company.createCompany,
+  });
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button variant="accent" label="Create company" isLoading={form.isSubmitting} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen title="Your company" footer={footer} {...screenProps}>
+      {notices}
+      <FormField
+        form={form}
+        name="name"
+        label="Company name"
+        icon="business-outline"
+        hint="Customers see it on the display."
+        autoComplete="organization"
+        autoCapitalize="words"
+      />
+      <DisplayNameField form={form} />
+      <FormField form={form} name="timeZone" component={TimeZoneField} />
+      <FormField form={form} name="resetHour" component={ResetHourField} />
+      {children}
+    </Screen>
+  );
+}
