@@ -17,3 +17,11 @@ export function assertCanServeDepartment(member, departmentId) {
     throw new DomainError("DEPARTMENT_FORBIDDEN", `departmentId ${departmentId} is not in member.departmentIds`);
   }
 }
+
+export function hasActiveAdmin(members) {
+  return members.some((member) => isAdmin(member) && member.status === "active");
+}
+
+export function assertHasActiveAdmin(members) {
+  if (!hasActiveAdmin(members)) throw new DomainError("LAST_ADMIN", "the change would leave no active admin");
+}

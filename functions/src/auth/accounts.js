@@ -32,3 +32,10 @@ export async function readVerifiedCaller(context) {
 export function getUserRef(db, userId) {
   return db.collection("users").doc(userId);
 }
+
+/** A display has an account only once its device has signed in, and a retried deletion finds none. */
+export async function deleteAccountIfExists(auth, userId) {
+  await auth.deleteUser(userId).catch((error) => {
+    if (error.code !== "auth/user-not-found") throw error;
+  });
+}

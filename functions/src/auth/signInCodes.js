@@ -8,9 +8,9 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from "../../../domain/signIn.js";
-import { serializeFields } from "../core/documents.js";
 import { getHashedId } from "../core/hashedId.js";
 import { consumeRateLimit } from "../core/rateLimit.js";
+import { runOptimisticTransaction, writeIfUnchanged } from "../queue/contention.js";
 
 const BCRYPT_COST = 10;
 
@@ -44,9 +44,10 @@ export async function createSignInCode(context, email) {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
   const codeHash = await bcrypt.hash(code, BCRYPT_COST);
   const expiresAt = nowMs + SIGN_IN_CODE_LIFETIME_MINUTES * 60 * 1000;
-  await context.db.runTransaction(async (transaction) => {
-    assertCooldownElapsed(parseSnapshot(await transaction.get(codeRef)), nowMs);
-    transaction.set(codeRef, serializeFields({ codeHash, attemptCount: 0, requestedAt: nowMs, expiresAt }));
+  await runOptimisticTransaction(context.db, async (transaction) => {
+    const snapshot = await codeRef.get();
+    assertCooldownElapsed(parseSnapshot(snapshot), nowMs);
+    writeIfUnchanged(transaction, snapshot, { codeHash, attemptCount: 0, requestedAt: nowMs, expiresAt });
   });
   return code;
 }
@@ -57,12 +58,13 @@ export async function deleteSignInCode({ db }, email) {
 
 // The attempt is committed before the comparison, so parallel requests cannot exceed the attempt limit.
 function reserveAttempt({ db, getCurrentTime }, codeRef) {
-  return db.runTransaction(async (transaction) => {
-    const storedCode = parseSnapshot(await transaction.get(codeRef));
+  return runOptimisticTransaction(db, async (transaction) => {
+    const snapshot = await codeRef.get();
+    const storedCode = parseSnapshot(snapshot);
     if (!storedCode || storedCode.expiresAt <= getCurrentTime()) throw createExpiredCodeError();
     if (storedCode.attemptCount >= MAX_SIGN_IN_ATTEMPT_COUNT) throw createAttemptLimitError();
     const attemptCount = storedCode.attemptCount + 1;
-    transaction.update(codeRef, { attemptCount });
+    writeIfUnchanged(transaction, snapshot, { attemptCount });
     return { codeHash: storedCode.codeHash, remainingAttemptCount: MAX_SIGN_IN_ATTEMPT_COUNT - attemptCount };
   });
 }
@@ -77,8 +79,9 @@ export async function redeemSignInCode(context, email, code) {
     throw new DomainError("CODE_INCORRECT", "code does not match codeHash", { field: "code", remainingAttemptCount });
   }
 
-  await context.db.runTransaction(async (transaction) => {
-    if ((await transaction.get(codeRef)).get("codeHash") !== codeHash) throw createExpiredCodeError();
-    transaction.delete(codeRef);
+  await runOptimisticTransaction(context.db, async (transaction) => {
+    const snapshot = await codeRef.get();
+    if (snapshot.get("codeHash") !== codeHash) throw createExpiredCodeError();
+    transaction.delete(codeRef, { lastUpdateTime: snapshot.updateTime });
   });
 }

@@ -1,8 +1,11 @@
 import { DEFAULT_BRANDING } from "../../../domain/branding.js";
 import { getBusinessDate, getNextResetAt } from "../../../domain/businessDate.js";
+import { assertCoveredByPlan } from "../../../domain/plan.js";
 import { readVerifiedCaller } from "../auth/accounts.js";
 import { getCompanyRefs, serializeFields } from "../core/documents.js";
-import { assertHasNoCompany, createMember } from "./memberRecords.js";
+import { readAdminMembership, runAdminTransaction } from "../core/membership.js";
+import { closeDayIfDue } from "../queue/dayClose.js";
+import { assertHasNoCompany, createMember, readInvites } from "./memberRecords.js";
 
 export async function createCompany(context, { name, timeZone, resetHour, displayName }) {
   const { db } = context;
@@ -31,4 +34,19 @@ export async function createCompany(context, { name, timeZone, resetHour, displa
     createMember(transaction, refs, { userId, email, displayName, role: "admin", departmentIds: [], invitedAt: nowMs });
   });
   return { companyId };
+}
+
+/** `businessDate` and `nextResetAt` stay as they are, so a new time zone or reset hour applies from the next reset. */
+export async function updateCompany(context, { companyId, ...settings }) {
+  const { db } = context;
+  // A reset that is already due belongs to the old settings, however late the scheduler is.
+  await closeDayIfDue(context, (await readAdminMembership(context, db, companyId)).company);
+
+  await runAdminTransaction(context, companyId, async ({ transaction, refs, company, member, nowMs }) => {
+    assertCoveredByPlan(company, "members", member.id, nowMs);
+    const companyName = settings.name ?? company.name;
+    const outdatedInvites = companyName === company.name ? [] : await readInvites(transaction, db, companyId);
+    for (const { id } of outdatedInvites) transaction.update(db.collection("invites").doc(id), { companyName });
+    transaction.update(refs.company, serializeFields({ ...settings, name: companyName }));
+  });
 }

@@ -1,7 +1,18 @@
+import { parseQuerySnapshot } from "../../../domain/documents.js";
 import { DomainError } from "../../../domain/DomainError.js";
+import { assertHasActiveAdmin } from "../../../domain/members.js";
+import { selectFreePlanMemberIds } from "../../../domain/plan.js";
 import { getDefaultDisplayName } from "../../../domain/schemas/member.js";
 import { getUserRef } from "../auth/accounts.js";
 import { serializeFields } from "../core/documents.js";
+
+export async function readMembers(transaction, refs) {
+  return parseQuerySnapshot(await transaction.get(refs.members));
+}
+
+export async function readInvites(transaction, db, companyId) {
+  return parseQuerySnapshot(await transaction.get(db.collection("invites").where("companyId", "==", companyId)));
+}
 
 /** Reading the user document in `transaction` also serializes parallel attempts to join or create a company. */
 export async function assertHasNoCompany(transaction, db, userId) {
@@ -27,4 +38,18 @@ export function createMember(transaction, refs, { userId, email, displayName, ro
   transaction.create(refs.members.doc(userId), serializeFields(member));
   transaction.create(getUserRef(refs.company.firestore, userId), { companyId });
   return member;
+}
+
+export function deleteMember(transaction, refs, userId) {
+  transaction.delete(refs.members.doc(userId));
+  transaction.delete(getUserRef(refs.company.firestore, userId));
+}
+
+/**
+ * Ends every change to members or invites; `members` is the list after the change. Throws LAST_ADMIN if it has no
+ * active admin. The write to the company document serializes these changes, so parallel ones cannot pass a limit.
+ */
+export function writeMemberScope(transaction, refs, members) {
+  assertHasActiveAdmin(members);
+  transaction.update(refs.company, { "freePlanScope.members": selectFreePlanMemberIds(members) });
 }
