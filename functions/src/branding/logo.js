@@ -1,6 +1,6 @@
-import { MAX_LOGO_SIZE_PX } from "../../../domain/branding.js";
+import { MAX_LOGO_SIZE_PX, MAX_PRINT_LOGO_DOTS } from "../../../domain/branding.js";
 import { DomainError } from "../../../domain/DomainError.js";
-import { createPrintBitmap, PRINT_SIZE_DOTS } from "./printBitmap.js";
+import { createPrintBitmap } from "./printBitmap.js";
 
 function refuseLogo(message) {
   throw new DomainError("LOGO_INVALID", `logoUrl ${message}`, { field: "logoUrl" });
@@ -25,7 +25,7 @@ export async function createLogoDocument(logoUrl) {
 
   const { data: pixels, info: imageSize } = await image
     .flatten({ background: "white" })
-    .resize(PRINT_SIZE_DOTS, PRINT_SIZE_DOTS, { fit: "inside" })
+    .resize(MAX_PRINT_LOGO_DOTS, MAX_PRINT_LOGO_DOTS, { fit: "inside" })
     .grayscale()
     .raw()
     .toBuffer({ resolveWithObject: true })

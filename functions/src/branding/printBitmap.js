@@ -1,6 +1,3 @@
-/** Half the width of 58 mm paper. A square bitmap of this size is 4.5 KB, which a slow printer link can carry. */
-export const PRINT_SIZE_DOTS = 192;
-
 // Ordered dithering keeps mid-tone brand colors visible, which one threshold would print as blank paper. The
 // thresholds span 48 to 228, so that near-black stays solid and near-white stays clean.
 const DITHER_THRESHOLDS = [
