@@ -17,6 +17,7 @@ export const billingErrorMessages = {
   PURCHASE_FAILED: "The payment didn't go through. Check your payment method in the store and try again.",
   PURCHASE_NOT_FOUND: "No Pro purchase was found. Check that this device uses the store account that paid.",
   PURCHASE_OTHER_COMPANY: "That subscription belongs to another company. Each company needs its own.",
+  PURCHASE_UNCONFIRMED: "You have paid, but the connection dropped before Pro was turned on. Tap Restore purchase.",
   PURCHASE_UNPAID: "The store is still waiting for your payment. Once it goes through, tap Restore purchase.",
   PURCHASES_UNAVAILABLE: "Purchases aren't available in this version of Callboard.",
   RECEIPT_INVALID: "The store doesn't recognize that purchase.",

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "./theme";
+
+export const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  row: { flexDirection: "row", alignItems: "flex-start" },
+  column: { flex: 1 },
+});
