@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { FlatList } from "react-native";
-import { matchesSearch } from "../lib/search";
+import { searchOptions } from "../lib/search";
 import { styles } from "../styles/PickerSheet.styles";
 import { colors } from "../styles/theme";
 import EmptyState from "./EmptyState";
@@ -11,9 +11,6 @@ import TextField from "./TextField";
 
 function OptionList({ options, value, searchLabel, onSelect }) {
   const [query, setQuery] = useState("");
-  const matchingOptions = options.filter(({ label, description, keywords }) =>
-    matchesSearch([label, description, keywords].join(" "), query),
-  );
 
   function renderOption({ item }) {
     const isSelected = item.value === value;
@@ -47,7 +44,7 @@ function OptionList({ options, value, searchLabel, onSelect }) {
         />
       )}
       <FlatList
-        data={matchingOptions}
+        data={searchOptions(options, query)}
         keyExtractor={(option) => String(option.value)}
         renderItem={renderOption}
         keyboardShouldPersistTaps="handled"

@@ -6,8 +6,11 @@ function normalizeSearchText(text) {
     .toLowerCase();
 }
 
-/** Whether `text` contains every word of `query`, ignoring case, accents, spaces and punctuation. */
-export function matchesSearch(text, query) {
-  const normalizedText = normalizeSearchText(text);
-  return query.split(/\s+/).every((word) => normalizedText.includes(normalizeSearchText(word)));
+/** The `options` whose text contains every word of `query`, ignoring case, accents, spaces and punctuation. */
+export function searchOptions(options, query) {
+  const words = query.split(/\s+/).map(normalizeSearchText);
+  return options.filter(({ label, description, keywords }) => {
+    const text = normalizeSearchText([label, description, keywords].join(" "));
+    return words.every((word) => text.includes(word));
+  });
 }
