@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { Text, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useSession } from "../../hooks/useSession";
+import { convertBitmapToSvgPath } from "../../lib/printing/images";
+import { CHARACTER_CELL, LINE_HEIGHT_DOTS, MONOSPACE_FONT_SIZE_DOTS, PAPER_SIZES } from "../../lib/printing/paper";
+import { createSampleToken, createTicket } from "../../lib/printing/ticket";
+import { styles } from "../../styles/printing/TicketPreview.styles";
+import { colors } from "../../styles/theme";
+
+const MINUTE_MS = 60_000;
+const MARGIN_DOTS = 24;
+// Slightly more than the printable width, so that rounding cannot wrap a full line.
+const SLACK_DOTS = 6;
+const MAX_DOT_SIZE = 0.62;
+
+function TicketElement({ element, dotSize }) {
+  if (element.type === "blankLine") return <View style={{ height: LINE_HEIGHT_DOTS * dotSize }} />;
+  if (element.type === "logo") {
+    const { width, height } = element.bitmap;
+    return (
+      <Svg width={width * dotSize} height={height * dotSize} viewBox={`0 0 ${width} ${height}`}>
+        <Path d={convertBitmapToSvgPath(element.bitmap)} fill={colors.black} />
+      </Svg>
+    );
+  }
+  const { text, isBold, scale } = element;
+  const fontSize = MONOSPACE_FONT_SIZE_DOTS * scale * dotSize;
+  const lineHeight = Math.max(LINE_HEIGHT_DOTS, CHARACTER_CELL.heightDots * scale) * dotSize;
+  // The paper does not follow the phone's font scale.
+  return (
+    <Text allowFontScaling={false} style={[styles.text, isBold && styles.boldText, { fontSize, lineHeight }]}>
+      {text}
+    </Text>
+  );
+}
+
+/** A sample ticket for `brand`, scaled to fit the available width. */
+export default function TicketPreview({ brand, widthMm }) {
+  const { timeZone } = useSession().company;
+  const token = createSampleToken(useCurrentTime(MINUTE_MS));
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const paperWidthDots = PAPER_SIZES[widthMm].widthDots + SLACK_DOTS + 2 * MARGIN_DOTS;
+  const dotSize = Math.min(MAX_DOT_SIZE, availableWidth / paperWidthDots);
+
+  return (
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}
+    >
+      <View style={[styles.paper, { width: paperWidthDots * dotSize, paddingHorizontal: MARGIN_DOTS * dotSize }]}>
+        {createTicket({ brand, token, timeZone, widthMm }).map((element, index) => (
+          <TicketElement key={index} element={element} dotSize={dotSize} />
+        ))}
+      </View>
+    </View>
+  );
+}
