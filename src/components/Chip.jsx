@@ -8,7 +8,13 @@ import Touchable from "./Touchable";
 export default function Chip({ label, icon, isSelected = false, onPress, role = "radio" }) {
   const color = isSelected ? colors.white : colors.inkSoft;
   return (
-    <Touchable role={role} aria-label={label} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === "button" ? undefined : isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" style={[styles.label, { color }]}>

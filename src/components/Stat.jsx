@@ -3,7 +3,7 @@ import { styles } from "../styles/Stat.styles";
 import Text from "./Text";
 
 /** One of several figures in a row of a Card. */
-export default function Stat({ label, value, tone }) {
+export default function Stat({ label, value, tone, children }) {
   return (
     <View accessible style={styles.stat}>
       <Text variant="number" tone={tone}>
@@ -12,6 +12,7 @@ export default function Stat({ label, value, tone }) {
       <Text variant="caption" tone="muted">
         {label}
       </Text>
+      {children}
     </View>
   );
 }

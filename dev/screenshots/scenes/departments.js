@@ -1,0 +1,50 @@
+import { expireProPlan } from "../../../tests/support/accountFixtures.js";
+
+async function openDepartments(openDevice, { admin }) {
+  const page = await openDevice({ user: admin, settings: { lastTabName: "Manage" } });
+  await page.getByRole("button", { name: /^Departments/ }).click();
+  await page.getByRole("button", { name: "Add department" }).waitFor();
+  return page;
+}
+
+export const scenes = {
+  async list({ createCompany, openDevice, capture }) {
+    const company = await createCompany({ hasActivity: false });
+    const page = await openDepartments(openDevice, company);
+    await capture(page);
+
+    await page.getByRole("button", { name: "More actions" }).last().click();
+    await capture(page, "menu");
+
+    await page.getByRole("button", { name: "Delete department" }).click();
+    await capture(page, "delete");
+
+    await page.getByRole("button", { name: "Cancel" }).click();
+    await expireProPlan(company);
+    await page.getByText("Read-only").first().waitFor();
+    await capture(page, "read-only");
+  },
+
+  async create({ createCompany, openDevice, capture }) {
+    const page = await openDepartments(openDevice, await createCompany({ departmentCount: 0, hasActivity: false }));
+    await capture(page, "empty");
+
+    await page.getByRole("button", { name: "Add department" }).click();
+    await capture(page);
+
+    await page.getByLabel("Prefix").fill("B2");
+    await page.getByRole("button", { name: "Save department" }).click();
+    await capture(page, "invalid");
+  },
+
+  async edit({ createCompany, openDevice, capture }) {
+    const company = await createCompany({ departmentCount: 1, hasActivity: false });
+    const page = await openDepartments(openDevice, company);
+    await page.getByText(company.departments[0].name, { exact: true }).click();
+    await capture(page);
+
+    await page.getByRole("switch", { name: "Priority tokens" }).click();
+    await page.getByLabel("Target wait in minutes").fill("15");
+    await capture(page, "service");
+  },
+};
