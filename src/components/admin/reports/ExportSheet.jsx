@@ -1,0 +1,46 @@
+import { getErrorMessage } from "../../../lib/errorMessages";
+import { formatNumber, formatTokenCount } from "../../../lib/reports/formatReport";
+import Button from "../../Button";
+import Notice from "../../Notice";
+import ProgressBar from "../../ProgressBar";
+import Sheet from "../../Sheet";
+import Text from "../../Text";
+
+function ExportFailure({ error, onRetry }) {
+  // The NETWORK message asks whether the action went through, which does not apply to a read.
+  const message = error.reason === "NETWORK" ? "Check your connection and try again." : getErrorMessage(error);
+  return (
+    <>
+      <Notice tone="failure" title="Export failed. Nothing was shared." message={message} />
+      <Button label="Try again" icon="refresh" onPress={onRetry} />
+    </>
+  );
+}
+
+function ExportProgress({ rowCount, expectedRowCount }) {
+  // Tokens issued since the report loaded are exported too.
+  const totalCount = Math.max(rowCount, expectedRowCount);
+  return (
+    <>
+      <ProgressBar label="Export progress" fraction={rowCount / Math.max(1, totalCount)} />
+      <Text variant="label" aria-live="polite">
+        {`${formatNumber(rowCount)} of ${formatTokenCount(totalCount)}`}
+      </Text>
+    </>
+  );
+}
+
+export default function ExportSheet({ progress, description, expectedRowCount, onRetry, onCancel }) {
+  if (!progress) return null;
+  return (
+    <Sheet isVisible title="Export CSV" onClose={onCancel}>
+      <Text tone="secondary">{description}</Text>
+      {progress.error ? (
+        <ExportFailure error={progress.error} onRetry={onRetry} />
+      ) : (
+        <ExportProgress rowCount={progress.rowCount} expectedRowCount={expectedRowCount} />
+      )}
+      <Button variant="secondary" label="Cancel" onPress={onCancel} />
+    </Sheet>
+  );
+}

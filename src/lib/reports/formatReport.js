@@ -1,0 +1,50 @@
+import moment from "moment-timezone";
+import { DATE_FORMAT } from "../../../domain/businessDate";
+import { formatMinutes } from "../format";
+
+export const NO_VALUE = "–";
+
+/** Formats a date in DATE_FORMAT with a moment `pattern`. */
+export function formatDay(date, pattern) {
+  return moment.utc(date, DATE_FORMAT).format(pattern);
+}
+
+/** "12 January", "6 – 12 January" or "30 Dec – 5 Jan". The year is added unless the range ends in that of `currentDate`. */
+export function formatRange({ startDate, endDate }, currentDate) {
+  const isSame = (date, pattern) => formatDay(date, pattern) === formatDay(endDate, pattern);
+  const yearPattern = isSame(currentDate, "YYYY") ? "" : " YYYY";
+  const longEndText = formatDay(endDate, `D MMMM${yearPattern}`);
+  if (startDate === endDate) return longEndText;
+  if (isSame(startDate, "YYYY-MM")) return `${formatDay(startDate, "D")} – ${longEndText}`;
+  return `${formatDay(startDate, "D MMM")} – ${formatDay(endDate, `D MMM${yearPattern}`)}`;
+}
+
+/** "40 s", "9 min 12 s" or "1 h 5 min"; NO_VALUE for null. */
+export function formatDuration(durationSec) {
+  if (durationSec === null) return NO_VALUE;
+  const secondCount = Math.round(durationSec);
+  if (secondCount < 60) return `${secondCount} s`;
+  const minutesText = formatMinutes(secondCount * 1000);
+  return secondCount < 3600 && secondCount % 60 > 0 ? `${minutesText} ${secondCount % 60} s` : minutesText;
+}
+
+/** "12,480" or "3.5". */
+export function formatNumber(value) {
+  return value.toLocaleString("en-US", { maximumFractionDigits: 1 });
+}
+
+/** "1 token", "12,480 tokens". */
+export function formatTokenCount(count) {
+  const countText = formatNumber(count);
+  return `${countText} ${countText === "1" ? "token" : "tokens"}`;
+}
+
+/** "09:00". */
+export function formatHour(hour) {
+  return `${String(hour % 24).padStart(2, "0")}:00`;
+}
+
+/** "09:00–10:00". */
+export function formatHourSpan(hour) {
+  return `${formatHour(hour)}–${formatHour(hour + 1)}`;
+}
