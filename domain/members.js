@@ -18,10 +18,15 @@ export function assertCanServeDepartment(member, departmentId) {
   }
 }
 
-export function hasActiveAdmin(members) {
+function hasActiveAdmin(members) {
   return members.some((member) => isAdmin(member) && member.status === "active");
 }
 
 export function assertHasActiveAdmin(members) {
   if (!hasActiveAdmin(members)) throw new DomainError("LAST_ADMIN", "the change would leave no active admin");
+}
+
+/** Whether `members` would have no active admin without the member `userId`. */
+export function isLastAdmin(members, userId) {
+  return !hasActiveAdmin(members.filter(({ id }) => id !== userId));
 }

@@ -1,4 +1,5 @@
 import { MAX_SIGN_IN_ATTEMPT_COUNT } from "../../../domain/signIn";
+import { formatCount } from "../format";
 
 const RATE_LIMIT_CAUSES = {
   requestCode: "Too many sign-in codes were requested from this network.",
@@ -8,10 +9,6 @@ const RATE_LIMIT_CAUSES = {
   addDisplay: "You entered too many pairing codes.",
   inviteMember: "You sent too many invites.",
 };
-
-function formatCount(count, singular, plural) {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
 
 export const accountErrorMessages = {
   ALREADY_A_MEMBER: "This person is already on your staff list.",
@@ -28,9 +25,9 @@ export const accountErrorMessages = {
   LAST_ADMIN: "A company needs at least one active admin. Make someone else an admin first.",
   MAIL_FAILED: "The email could not be sent. Check the address and try again.",
   RATE_LIMIT: ({ limit, retryAfterSec }) =>
-    `${RATE_LIMIT_CAUSES[limit]} Try again in ${formatCount(Math.ceil(retryAfterSec / 60), "minute", "minutes")}.`,
+    `${RATE_LIMIT_CAUSES[limit]} Try again in ${formatCount(Math.ceil(retryAfterSec / 60), "minute")}.`,
   RESEND_COOLDOWN: ({ retryAfterSec }) =>
-    `A code was just sent. You can ask for another in ${formatCount(retryAfterSec, "second", "seconds")}.`,
+    `A code was just sent. You can ask for another in ${formatCount(retryAfterSec, "second")}.`,
   SOCIAL_ACCOUNT_CONFLICT: "This email already has a Callboard account. Sign in to it with an email code.",
   SOCIAL_SIGN_IN_FAILED: "That sign-in did not work. Try again, or use an email code.",
 };
