@@ -1,8 +1,6 @@
-import { View } from "react-native";
 import { formatLabel } from "../../../domain/tokens";
 import { formatCount } from "../../lib/format";
-import { styles } from "../../styles/admin/DepartmentRow.styles";
-import Badge from "../Badge";
+import BadgeRow from "../BadgeRow";
 import IconButton from "../IconButton";
 import ListRow from "../ListRow";
 import PrefixBadge from "../PrefixBadge";
@@ -13,7 +11,7 @@ export default function DepartmentRow({ department, counterCount, isReadOnly, on
     isReadOnly && { label: "Read-only", icon: "lock-closed", tone: "warning" },
     !active && { label: "Inactive", icon: "pause" },
     isPriorityEnabled && { label: "Priority tokens", icon: "flash", tone: "info" },
-  ].filter(Boolean);
+  ];
 
   return (
     <ListRow
@@ -23,13 +21,7 @@ export default function DepartmentRow({ department, counterCount, isReadOnly, on
       action={<IconButton icon="ellipsis-horizontal" label={`More actions for ${name}`} onPress={onOpenMenu} />}
       onPress={onPress}
     >
-      {badges.length > 0 && (
-        <View style={styles.badges}>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </View>
-      )}
+      <BadgeRow badges={badges} />
     </ListRow>
   );
 }

@@ -3,6 +3,7 @@ import { getDefaultDisplayName } from "../../../domain/schemas/member";
 import { useActionForm } from "../../hooks/useActionForm";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSession } from "../../hooks/useSession";
+import DeleteAccountButton from "../account/DeleteAccountButton";
 import Button from "../Button";
 import FormError from "../FormError";
 import FormField from "../FormField";
@@ -11,8 +12,7 @@ import Screen from "../Screen";
 import TimeZoneField from "../TimeZoneField";
 import DisplayNameField from "./DisplayNameField";
 
-/** `notices` appear above the fields, and `children` below them. */
-export default function CreateCompanyForm({ notices, screenProps, children }) {
+export default function CreateCompanyForm({ notice, screenProps }) {
   const { api, platform } = useRuntime();
   const { user } = useSession();
   const form = useActionForm({
@@ -34,7 +34,7 @@ export default function CreateCompanyForm({ notices, screenProps, children }) {
   );
   return (
     <Screen title="Your company" footer={footer} {...screenProps}>
-      {notices}
+      {notice}
       <FormField
         form={form}
         name="name"
@@ -47,7 +47,7 @@ export default function CreateCompanyForm({ notices, screenProps, children }) {
       <DisplayNameField form={form} />
       <FormField form={form} name="timeZone" component={TimeZoneField} />
       <FormField form={form} name="resetHour" component={ResetHourField} />
-      {children}
+      <DeleteAccountButton />
     </Screen>
   );
 }

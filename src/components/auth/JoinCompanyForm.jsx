@@ -3,6 +3,7 @@ import { acceptInviteSchema, getDefaultDisplayName } from "../../../domain/schem
 import { useActionForm } from "../../hooks/useActionForm";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSession } from "../../hooks/useSession";
+import DeleteAccountButton from "../account/DeleteAccountButton";
 import Button from "../Button";
 import Card from "../Card";
 import FormError from "../FormError";
@@ -11,7 +12,7 @@ import PrefixBadge from "../PrefixBadge";
 import Screen from "../Screen";
 import DisplayNameField from "./DisplayNameField";
 
-export default function JoinCompanyForm({ invites, screenProps, onCreateCompany, children }) {
+export default function JoinCompanyForm({ invites, screenProps, onCreateCompany }) {
   const { api } = useRuntime();
   const { user } = useSession();
   const form = useActionForm({
@@ -47,7 +48,7 @@ export default function JoinCompanyForm({ invites, screenProps, onCreateCompany,
         </Card>
       ))}
       <Button variant="text" label="Create my own company instead" onPress={onCreateCompany} />
-      {children}
+      <DeleteAccountButton />
     </Screen>
   );
 }

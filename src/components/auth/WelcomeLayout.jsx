@@ -5,11 +5,11 @@ import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { styles } from "../../styles/auth/WelcomeLayout.styles";
 import BrandGradient from "../BrandGradient";
-import Icon from "../Icon";
+import BrandMark from "../BrandMark";
 import OfflineBanner from "../OfflineBanner";
 import Text from "../Text";
 
-const MIN_HEIGHT_FOR_APP_MARK = 700;
+const MIN_HEIGHT_FOR_BRAND_MARK = 700;
 
 /** The app's name above a panel of `children`, or beside it on a tablet or TV. */
 export default function WelcomeLayout({ children }) {
@@ -19,7 +19,7 @@ export default function WelcomeLayout({ children }) {
   const isWide = useIsWideLayout();
   // Only the name remains while the keyboard is open, so that it covers neither the field nor its button.
   const isCollapsed = useIsKeyboardVisible() && !isWide;
-  const hasAppMark = !isCollapsed && (isWide || height >= MIN_HEIGHT_FOR_APP_MARK);
+  const hasBrandMark = !isCollapsed && (isWide || height >= MIN_HEIGHT_FOR_BRAND_MARK);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -30,11 +30,7 @@ export default function WelcomeLayout({ children }) {
         contentContainerStyle={[styles.content, isWide && styles.wideContent]}
       >
         <View style={[styles.hero, isWide && styles.wideHero, { marginTop: insets.top }]}>
-          {hasAppMark && (
-            <View style={styles.appMark}>
-              <Icon name="ticket" size={44} />
-            </View>
-          )}
+          {hasBrandMark && <BrandMark size={76} />}
           <Text variant="display" tone="inverse" role="heading">
             Callboard
           </Text>

@@ -64,7 +64,7 @@ export default function JoinOrCreateCompanyScreen() {
   }
   return (
     <CreateCompanyForm
-      notices={<InviteNotice invites={invites} onCheckInvites={checkInvites} />}
+      notice={<InviteNotice invites={invites} onCheckInvites={checkInvites} />}
       screenProps={screenProps}
     />
   );

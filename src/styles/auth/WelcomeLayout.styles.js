@@ -15,15 +15,6 @@ export const styles = StyleSheet.create({
   },
   hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm, padding: spacing.xl },
   wideHero: { flex: 1, maxWidth: sizes.sheetWidth },
-  appMark: {
-    width: 76,
-    height: 76,
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: spacing.xs,
-    borderRadius: 22,
-    backgroundColor: colors.accent,
-  },
   tagline: { fontSize: 16, lineHeight: 22 },
   panel: {
     flexGrow: 0.6,
