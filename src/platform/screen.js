@@ -3,6 +3,7 @@ import { NavigationBar } from "expo-navigation-bar";
 import { lockAsync, OrientationLock, unlockAsync } from "expo-screen-orientation";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { BackHandler } from "react-native";
 
 function KeepAwake() {
   useKeepAwake();
@@ -30,7 +31,16 @@ function FullScreenLandscape() {
   );
 }
 
+/** Calls `onBack` instead of the default action of Android's Back button. Returns a function that unsubscribes. */
+function subscribeToBackButton(onBack) {
+  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+    onBack();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
 /** Each component applies its window setting while it is mounted. */
 export function createScreenAdapter() {
-  return { KeepAwake, FullScreenLandscape };
+  return { KeepAwake, FullScreenLandscape, subscribeToBackButton };
 }

@@ -1,7 +1,8 @@
-import { parseQuerySnapshot, parseSnapshot } from "../../../domain/documents.js";
-import { DomainError } from "../../../domain/DomainError.js";
+import { parseQuerySnapshot } from "../../../domain/documents.js";
 import { assertWithinSizeLimit } from "../../../domain/limits.js";
 import { assertCoveredByPlan, assertWithinPlanLimit, selectFreePlanDisplayIds } from "../../../domain/plan.js";
+import { deleteAccountIfExists } from "../auth/accounts.js";
+import { assertDepartmentsExist } from "../core/departmentIds.js";
 import { parseRequiredSnapshot, serializeFields } from "../core/documents.js";
 import { getCallerId, runAdminTransaction } from "../core/membership.js";
 import { consumeRateLimit } from "../core/rateLimit.js";
@@ -9,14 +10,7 @@ import { preparePairingCodeUse } from "./pairing.js";
 
 async function assertDisplayDepartments(transaction, refs, departmentIds) {
   assertWithinSizeLimit("departmentsPerDisplay", departmentIds.length);
-  const snapshots = await transaction.getAll(...departmentIds.map((id) => refs.departments.doc(id)));
-  const invalidSnapshot = snapshots.find((snapshot) => !snapshot.exists || parseSnapshot(snapshot).archived);
-  if (invalidSnapshot) {
-    throw new DomainError("NOT_FOUND", `departmentId ${invalidSnapshot.id} does not exist or is archived`, {
-      resource: "departments",
-      field: "departmentIds",
-    });
-  }
+  await assertDepartmentsExist(transaction, refs, departmentIds);
 }
 
 async function readEditableDisplay({ transaction, refs, company, nowMs }, displayId) {
@@ -31,13 +25,6 @@ async function readOtherDisplays(transaction, refs, excludedDisplayId) {
 
 function writeFreePlanScope(transaction, refs, displays) {
   transaction.update(refs.company, { "freePlanScope.displays": selectFreePlanDisplayIds(displays) });
-}
-
-// The Auth user exists only if the device has signed in.
-async function deleteDisplayUser(auth, displayId) {
-  await auth.deleteUser(displayId).catch((error) => {
-    if (error.code !== "auth/user-not-found") throw error;
-  });
 }
 
 /**
@@ -68,6 +55,7 @@ export async function addDisplay(context, { companyId, pairingCode, replacesDisp
       codeExpiresAt: null,
       paired: true,
       createdAt: replacedDisplay?.createdAt ?? nowMs,
+      updatedAt: nowMs,
       lastSeenAt: nowMs,
     };
     transaction.create(displayRef, serializeFields(display));
@@ -77,7 +65,7 @@ export async function addDisplay(context, { companyId, pairingCode, replacesDisp
     return display.id;
   });
 
-  if (replacesDisplayId) await deleteDisplayUser(context.auth, replacesDisplayId);
+  if (replacesDisplayId) await deleteAccountIfExists(context.auth, replacesDisplayId);
   return { displayId };
 }
 
@@ -87,7 +75,7 @@ export function updateDisplay(context, { companyId, displayId, ...settings }) {
     assertCoveredByPlan(company, "members", member.id, nowMs);
     await readEditableDisplay(change, displayId);
     if (settings.departmentIds) await assertDisplayDepartments(transaction, refs, settings.departmentIds);
-    transaction.set(refs.displays.doc(displayId), serializeFields(settings), { merge: true });
+    transaction.update(refs.displays.doc(displayId), serializeFields({ ...settings, updatedAt: nowMs }));
   });
 }
 
@@ -99,5 +87,5 @@ export async function unpairDisplay(context, { companyId, displayId }) {
     writeFreePlanScope(transaction, refs, await readOtherDisplays(transaction, refs, displayId));
     transaction.delete(displayRef);
   });
-  await deleteDisplayUser(context.auth, displayId);
+  await deleteAccountIfExists(context.auth, displayId);
 }

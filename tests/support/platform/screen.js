@@ -3,6 +3,7 @@ import { useEffect } from "react";
 /** `windowState` holds the settings that are currently applied. */
 export function createFakeScreen() {
   const windowState = { isKeptAwake: false, isFullScreenLandscape: false };
+  const backListeners = new Set();
 
   function createSettingComponent(settingName) {
     return function WindowSetting() {
@@ -20,5 +21,10 @@ export function createFakeScreen() {
     windowState,
     KeepAwake: createSettingComponent("isKeptAwake"),
     FullScreenLandscape: createSettingComponent("isFullScreenLandscape"),
+    subscribeToBackButton(onBack) {
+      backListeners.add(onBack);
+      return () => backListeners.delete(onBack);
+    },
+    pressBackButton: () => backListeners.forEach((onBack) => onBack()),
   };
 }
