@@ -14,6 +14,7 @@ export const PORTS = {
 };
 
 export const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`;
+export const PREVIEW_URL = `http://localhost:${PORTS.metro}`;
 
 /** Environment variables that point firebase-admin at the emulators. */
 export const EMULATOR_ENVIRONMENT = {
@@ -23,3 +24,6 @@ export const EMULATOR_ENVIRONMENT = {
   // Google's auth library otherwise probes the cloud metadata server for credentials.
   METADATA_SERVER_DETECTION: "none",
 };
+
+/** Environment variables with which the Expo CLI needs no network and no account. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
