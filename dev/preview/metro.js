@@ -1,0 +1,17 @@
+import pRetry from "p-retry";
+import { startProcess } from "../commands/command.js";
+import { EXPO_ENVIRONMENT, PORTS, PREVIEW_URL } from "../settings.js";
+
+/**
+ * Starts Metro for dev/index.js and returns `{ exitCode }` once it listens. `flags` are those of `expo start`. Unless
+ * `isInteractive`, it takes no keyboard input and prints only errors.
+ */
+export async function startMetro({ flags = [], isOpenToLan = false, isInteractive = false } = {}) {
+  const args = ["start", "dev", "--dev-client", "--port", String(PORTS.metro), isOpenToLan ? "--lan" : "--localhost"];
+  const metro = startProcess("expo", [...args, ...flags], {
+    stdio: isInteractive ? "inherit" : ["ignore", "ignore", "inherit"],
+    env: { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: String(!isInteractive || !process.stdout.isTTY) },
+  });
+  await pRetry(() => fetch(`${PREVIEW_URL}/status`), { retries: 120, factor: 1, minTimeout: 500 });
+  return { exitCode: metro.exitCode };
+}
