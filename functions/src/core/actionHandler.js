@@ -5,10 +5,13 @@ import { DomainError } from "../../../domain/DomainError.js";
 const STATUS_CODE_BY_REASON = {
   ADMIN_REQUIRED: "permission-denied",
   DEPARTMENT_FORBIDDEN: "permission-denied",
+  INVALID_CURSOR: "invalid-argument",
   INVALID_INPUT: "invalid-argument",
   MEMBER_DISABLED: "permission-denied",
   NOT_A_MEMBER: "permission-denied",
   NOT_FOUND: "not-found",
+  RANGE_REVERSED: "invalid-argument",
+  RANGE_TOO_LONG: "invalid-argument",
   RATE_LIMIT: "resource-exhausted",
   SIZE_LIMIT: "resource-exhausted",
   UNAUTHENTICATED: "unauthenticated",

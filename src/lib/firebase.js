@@ -1,0 +1,31 @@
+import { deleteApp, initializeApp } from "firebase/app";
+import { initializeAuth, inMemoryPersistence } from "firebase/auth";
+import { getFirestore } from "firebase/firestore";
+import { getFunctions } from "firebase/functions";
+
+function initializeServices({ config, appName, authPersistence, configureServices }) {
+  const app = initializeApp(config, appName);
+  const services = {
+    auth: initializeAuth(app, { persistence: authPersistence }),
+    db: getFirestore(app),
+    functions: getFunctions(app),
+  };
+  configureServices?.(services);
+  return { ...services, dispose: () => deleteApp(app) };
+}
+
+/**
+ * Initializes the Firebase services that App receives. `configureServices({ auth, db, functions })` runs before their
+ * first use. `createTemporaryFirebase` returns a second set whose sign-in neither persists nor affects the first.
+ */
+export function createFirebase({ appName = "callboard", ...options }) {
+  let temporaryAppCount = 0;
+
+  function createTemporaryFirebase() {
+    temporaryAppCount += 1;
+    const temporaryAppName = `${appName}-temporary-${temporaryAppCount}`;
+    return initializeServices({ ...options, appName: temporaryAppName, authPersistence: inMemoryPersistence });
+  }
+
+  return { ...initializeServices({ ...options, appName }), createTemporaryFirebase };
+}
