@@ -48,6 +48,8 @@ module.exports = defineConfig([
   {
     files: ["*.config.js", "{benchmarks,dev,functions,plugins,tests}/**"],
     languageOptions: { globals: globals.node },
+    // These protect Metro's inlining of variables, which Node does not need.
+    rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
   },
   {
     files: ["tests/**"],
