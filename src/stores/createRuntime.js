@@ -34,7 +34,7 @@ export function createRuntime({ firebase, platform }) {
     savedData,
     liveDataStore,
     // The next user of this device starts on their own first tab.
-    onIdentityEnd: () => deviceStore.updateSettings({ lastTabName: null }),
+    onSignOut: () => deviceStore.updateSettings({ lastTabName: null }),
   });
 
   /** Returns the function that stops the runtime. */

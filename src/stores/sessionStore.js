@@ -31,7 +31,7 @@ function isGoneOrDenied(entry) {
  * known. It is saved on the device, because Firebase Auth reports its user only after a request that can stall for a
  * minute. The store signs out when the member or display document is disabled, gone or denied.
  */
-export function createSessionStore({ auth, storage, savedData, liveDataStore, onIdentityEnd }) {
+export function createSessionStore({ auth, storage, savedData, liveDataStore, onSignOut }) {
   const store = createStore(() => ({ identity: undefined, signOutReason: null }));
   let isEndingMembership = false;
   let pendingChange = Promise.resolve();
@@ -43,7 +43,6 @@ export function createSessionStore({ auth, storage, savedData, liveDataStore, on
 
   /** Saved data belongs to one user in one company, so any change of identity clears it first. */
   function changeIdentity(identity) {
-    if (store.getState().identity) onIdentityEnd();
     store.setState({ identity: undefined, ...(identity && { signOutReason: null }) });
     isEndingMembership = false;
     liveDataStore.releaseAllSources();
@@ -59,6 +58,7 @@ export function createSessionStore({ auth, storage, savedData, liveDataStore, on
 
   async function signOut(signOutReason = null) {
     store.setState({ signOutReason });
+    onSignOut();
     await Promise.all([changeIdentity(null), signOutOfFirebase(auth)]);
   }
 

@@ -11,6 +11,11 @@ import { createTestServer } from "./server.js";
 
 const runningApps = new Set();
 
+// Listeners update the app whenever the emulators answer, which no act() scope can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(() => Promise.all([...runningApps].map((app) => app.stopApp())));
 
 /** A Firebase client of the emulators. The same `appName` and `storage` restore its sign-in. */
