@@ -17,3 +17,5 @@ export const { handleAuthAction, handleCompanyAction, handleQueueAction, handleR
     receiptVerifiers: createFakeReceiptVerifiers(),
     getCurrentTime: Date.now,
   });
+
+export { writeLowerBoundProjection } from "./lowerBound.js";

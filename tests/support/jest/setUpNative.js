@@ -12,8 +12,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
-// Real listeners update the app at any moment, which no act() call can enclose. The testing library still turns the
-// act environment on around its own renders and events.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+// react-native-toast-notifications renders React Native's own SafeAreaView, which warns once in every test file.
+const printWarning = console.warn;
+console.warn = (...args) => {
+  if (!String(args[0]).startsWith("SafeAreaView has been deprecated")) printWarning(...args);
+};
