@@ -5,8 +5,8 @@ import { usePrinterStore } from "../../hooks/usePrinterStore";
 import { colors } from "../../styles/theme";
 import ListCard from "../ListCard";
 import ListRow from "../ListRow";
-import Notice from "../Notice";
 import Section from "../Section";
+import Text from "../Text";
 
 export default function NearbyDeviceList({ devices, onPairingStart }) {
   const { pairPrinter } = usePrinterStore();
@@ -14,19 +14,21 @@ export default function NearbyDeviceList({ devices, onPairingStart }) {
   const pairing = useAction(
     (device) => {
       onPairingStart();
-      setAttempt({ device, errorMessage: null });
+      setAttempt({ deviceId: device.deviceId, errorMessage: null });
       return pairPrinter(device);
     },
     { showError: (errorMessage) => setAttempt((current) => ({ ...current, errorMessage })) },
   );
 
   function renderRow(device) {
-    const isConnecting = pairing.isPending && attempt.device.deviceId === device.deviceId;
+    const isAttempted = attempt?.deviceId === device.deviceId;
+    const isConnecting = isAttempted && pairing.isPending;
+    const errorMessage = isAttempted && attempt.errorMessage;
     const description = device.isLikelyPrinter ? "Printer" : "Bluetooth device";
     return (
       <ListRow
         key={device.deviceId}
-        aria-label={`Pair ${device.name}`}
+        aria-label={`Pair ${device.name}${errorMessage ? `. ${errorMessage}` : ""}`}
         icon={device.isLikelyPrinter ? "print-outline" : "bluetooth-outline"}
         title={device.name}
         subtitle={isConnecting ? "Connecting…" : `${description} · Tap to pair`}
@@ -34,18 +36,19 @@ export default function NearbyDeviceList({ devices, onPairingStart }) {
         hasChevron={!isConnecting}
         isDisabled={pairing.isPending && !isConnecting}
         onPress={() => pairing.run(device)}
-      />
+      >
+        {errorMessage && (
+          <Text variant="caption" tone="failure" aria-live="polite">
+            {`Couldn't pair. ${errorMessage}`}
+          </Text>
+        )}
+      </ListRow>
     );
   }
 
   return (
-    <>
-      {attempt?.errorMessage && (
-        <Notice tone="failure" title={`Couldn't pair ${attempt.device.name}`} message={attempt.errorMessage} />
-      )}
-      <Section title="Nearby devices" detail={`${devices.length} found`}>
-        <ListCard>{devices.map(renderRow)}</ListCard>
-      </Section>
-    </>
+    <Section title="Nearby devices" detail={`${devices.length} found`}>
+      <ListCard>{devices.map(renderRow)}</ListCard>
+    </Section>
   );
 }

@@ -7,7 +7,6 @@ import { useSession } from "../../hooks/useSession";
 import { useTicketPrinting } from "../../hooks/useTicketPrinting";
 import { formatDate, formatTime } from "../../lib/format";
 import { PAPER_SIZES } from "../../lib/printing/paper";
-import Badge from "../Badge";
 import Button from "../Button";
 import Card from "../Card";
 import ChipGroup from "../ChipGroup";
@@ -16,6 +15,7 @@ import ListCard from "../ListCard";
 import ListRow from "../ListRow";
 import Notice from "../Notice";
 import Screen from "../Screen";
+import Section from "../Section";
 import TicketPreview from "./TicketPreview";
 
 const WIDTH_OPTIONS = Object.keys(PAPER_SIZES).map((widthMm) => ({ value: Number(widthMm), label: `${widthMm} mm` }));
@@ -68,14 +68,11 @@ export default function PairedPrinter({ printerConfig: { name, widthMm, lastOkAt
 
   return (
     <Screen title="Printers" subtitle="For this device" footer={footer}>
-      <ListCard>
-        <ListRow
-          icon="print-outline"
-          title={name}
-          subtitle={formatLastPrint(lastOkAt, timeZone)}
-          trailing={<Badge label="Paired" tone="success" />}
-        />
-      </ListCard>
+      <Section title="Paired printer">
+        <ListCard>
+          <ListRow icon="print-outline" title={name} subtitle={formatLastPrint(lastOkAt, timeZone)} />
+        </ListCard>
+      </Section>
       <Card>
         <ChipGroup label="Paper width" options={WIDTH_OPTIONS} value={widthMm} onChange={widthChange.run} />
         <TicketPreview brand={brand} widthMm={widthMm} />

@@ -32,7 +32,7 @@ export default function PrinterSearch() {
   const hasDevices = devices.length > 0;
   const footer = (
     <Button
-      variant={hasDevices ? "secondary" : "accent"}
+      variant={hasDevices || error ? "secondary" : "accent"}
       icon="search"
       label={BUTTON_LABELS[status]}
       isLoading={status === "scanning"}

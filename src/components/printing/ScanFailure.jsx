@@ -22,7 +22,6 @@ export default function ScanFailure({ error }) {
       message={getErrorMessage(error)}
       actionLabel={opensSettings && "Open Settings"}
       actionIcon="settings-outline"
-      actionVariant="primary"
       onAction={bluetooth.openSettings}
     />
   );

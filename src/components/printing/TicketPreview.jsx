@@ -1,6 +1,7 @@
-import { useState } from "react";
-import { Text, View } from "react-native";
+import { useMemo, useState } from "react";
+import { Image, Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { MAX_PRINT_LOGO_DOTS } from "../../../domain/branding";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useSession } from "../../hooks/useSession";
 import { convertBitmapToSvgPath } from "../../lib/printing/images";
@@ -15,16 +16,25 @@ const MARGIN_DOTS = 24;
 const SLACK_DOTS = 6;
 const MAX_DOT_SIZE = 0.62;
 
+function PrintedLogo({ bitmap, dotSize }) {
+  const { width, height } = bitmap;
+  const path = useMemo(() => convertBitmapToSvgPath(bitmap), [bitmap]);
+  return (
+    <Svg width={width * dotSize} height={height * dotSize} viewBox={`0 0 ${width} ${height}`}>
+      <Path d={path} fill={colors.black} />
+    </Svg>
+  );
+}
+
+function UnsavedLogo({ url, dotSize }) {
+  const size = MAX_PRINT_LOGO_DOTS * dotSize;
+  const layout = { width: size, height: size, marginBottom: LINE_HEIGHT_DOTS * dotSize };
+  return <Image source={{ uri: url }} alt="New logo" resizeMode="contain" style={[styles.unsavedLogo, layout]} />;
+}
+
 function TicketElement({ element, dotSize }) {
   if (element.type === "blankLine") return <View style={{ height: LINE_HEIGHT_DOTS * dotSize }} />;
-  if (element.type === "logo") {
-    const { width, height } = element.bitmap;
-    return (
-      <Svg width={width * dotSize} height={height * dotSize} viewBox={`0 0 ${width} ${height}`}>
-        <Path d={convertBitmapToSvgPath(element.bitmap)} fill={colors.black} />
-      </Svg>
-    );
-  }
+  if (element.type === "logo") return <PrintedLogo bitmap={element.bitmap} dotSize={dotSize} />;
   const { text, isBold, scale } = element;
   const fontSize = MONOSPACE_FONT_SIZE_DOTS * scale * dotSize;
   const lineHeight = Math.max(LINE_HEIGHT_DOTS, CHARACTER_CELL.heightDots * scale) * dotSize;
@@ -36,8 +46,11 @@ function TicketElement({ element, dotSize }) {
   );
 }
 
-/** A sample ticket for `brand`, scaled to fit the available width. */
-export default function TicketPreview({ brand, widthMm }) {
+/**
+ * A sample ticket for `brand`, scaled to fit the available width. `unsavedLogoUrl` shows a logo that has no print
+ * bitmap yet, because the server computes that on saving.
+ */
+export default function TicketPreview({ brand, unsavedLogoUrl, widthMm }) {
   const { timeZone } = useSession().company;
   const token = createSampleToken(useCurrentTime(MINUTE_MS));
   const [availableWidth, setAvailableWidth] = useState(Infinity);
@@ -50,6 +63,7 @@ export default function TicketPreview({ brand, widthMm }) {
       onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}
     >
       <View style={[styles.paper, { width: paperWidthDots * dotSize, paddingHorizontal: MARGIN_DOTS * dotSize }]}>
+        {Boolean(unsavedLogoUrl) && <UnsavedLogo url={unsavedLogoUrl} dotSize={dotSize} />}
         {createTicket({ brand, token, timeZone, widthMm }).map((element, index) => (
           <TicketElement key={index} element={element} dotSize={dotSize} />
         ))}

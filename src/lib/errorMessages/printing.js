@@ -1,6 +1,6 @@
 export const printingErrorMessages = {
   BLUETOOTH_DENIED: "Callboard needs Bluetooth (Nearby devices) to reach the printer. Allow it in Settings.",
-  BLUETOOTH_OFF: "Turn on Bluetooth on this device.",
+  BLUETOOTH_OFF: "Turn on Bluetooth in this device's settings.",
   BLUETOOTH_SCAN_FAILED: "Wait half a minute and try again. If it keeps failing, turn Bluetooth off and on.",
   BLUETOOTH_UNSUPPORTED: "This device has no Bluetooth Low Energy. Use another phone or tablet to print.",
   LOCATION_DENIED:

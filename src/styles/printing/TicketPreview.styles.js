@@ -16,4 +16,5 @@ export const styles = StyleSheet.create({
     textAlign: "center",
   },
   boldText: { fontWeight: "700" },
+  unsavedLogo: { filter: "grayscale(1)" },
 });
