@@ -3,8 +3,10 @@ import { DomainError } from "../../../domain/DomainError.js";
 import { assertWithinSizeLimit } from "../../../domain/limits.js";
 import { assertCounterIdle, writeCounterRelease } from "../queue/counterRelease.js";
 
+/** Locks each of the department's counters, so that none is claimed or called to while it is being deleted. */
 export async function readCounterSnapshots({ transaction, refs }, departmentId) {
-  return (await transaction.get(refs.counters.where("departmentId", "==", departmentId))).docs;
+  const { docs } = await refs.counters.where("departmentId", "==", departmentId).select().get();
+  return docs.length > 0 ? transaction.getAll(...docs.map(({ ref }) => ref)) : [];
 }
 
 function deleteCounter(change, snapshot) {

@@ -6,16 +6,17 @@ import { createUnservedQuery } from "../queue/tokenQueries.js";
 import { readCounterSnapshots, writeCounters } from "./counters.js";
 import { readDepartment, readDepartments, writeDepartmentScope } from "./departmentRecords.js";
 
+/** Queries inside the transaction, so that no token can enter the queue between this check and the commit. */
 async function assertQueueEmpty({ transaction, refs }, departmentId) {
   const { empty } = await transaction.get(createUnservedQuery(refs, departmentId).limit(1));
   if (!empty) throw new DomainError("QUEUE_NOT_EMPTY", `departmentId ${departmentId} has waiting or called tokens`);
 }
 
 /** The members, displays and invites whose `departmentIds` include the department. */
-async function readAssignmentRefs(db, { transaction, refs }, departmentId) {
+async function readAssignmentRefs(db, { refs }, departmentId) {
   const querySnapshots = await Promise.all(
     [refs.members, refs.displays, db.collection("invites")].map((collection) =>
-      transaction.get(collection.where("departmentIds", "array-contains", departmentId).select()),
+      collection.where("departmentIds", "array-contains", departmentId).select().get(),
     ),
   );
   return querySnapshots.flatMap(({ docs }) => docs.map(({ ref }) => ref));
@@ -30,12 +31,12 @@ export async function archiveDepartment(context, { companyId, departmentId }) {
   await runAdminTransaction(context, companyId, async (change) => {
     const { transaction, refs } = change;
     await readDepartment(change, departmentId);
-    await assertQueueEmpty(change, departmentId);
     const [departments, existingSnapshots, assignmentRefs] = await Promise.all([
       readDepartments(change),
       readCounterSnapshots(change, departmentId),
       readAssignmentRefs(db, change, departmentId),
     ]);
+    await assertQueueEmpty(change, departmentId);
 
     writeCounters(change, { departmentId, existingSnapshots, counters: [] });
     for (const ref of assignmentRefs) transaction.update(ref, { departmentIds: FieldValue.arrayRemove(departmentId) });

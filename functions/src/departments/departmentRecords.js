@@ -3,9 +3,12 @@ import { parseQuerySnapshot } from "../../../domain/documents.js";
 import { selectFreePlanDepartmentIds } from "../../../domain/plan.js";
 import { parseRequiredSnapshot } from "../core/documents.js";
 
-/** The departments that are not archived. */
-export async function readDepartments({ transaction, refs }) {
-  return parseQuerySnapshot(await transaction.get(refs.departments.where("archived", "==", false)));
+/**
+ * The departments that are not archived. While the transaction has the company locked this list cannot change, so the
+ * query runs outside the transaction, where it takes no range lock.
+ */
+export async function readDepartments({ refs }) {
+  return parseQuerySnapshot(await refs.departments.where("archived", "==", false).get());
 }
 
 export async function readDepartment({ transaction, refs }, departmentId) {

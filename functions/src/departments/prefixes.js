@@ -3,13 +3,13 @@ import { DomainError } from "../../../domain/DomainError.js";
 import { OPEN_STATUSES } from "../../../domain/tokens.js";
 
 /** The current date's tokens with `prefix` that are open, or are no-shows that can be requeued. */
-async function readCallableTokens({ transaction, refs, company }, prefix, departments) {
+async function readCallableTokens({ refs, company }, prefix, departments) {
   const query = refs.tokens
     .where("businessDate", "==", company.businessDate)
     .where("prefix", "==", prefix)
     .where("status", "in", [...OPEN_STATUSES, "no_show"])
     .select("departmentId", "issuingDepartmentId");
-  const tokens = parseQuerySnapshot(await transaction.get(query));
+  const tokens = parseQuerySnapshot(await query.get());
   return tokens.filter(({ departmentId }) => departments.some(({ id }) => id === departmentId));
 }
 
