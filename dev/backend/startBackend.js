@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from "node:fs";
+import { writeFileSync } from "node:fs";
 import { createInterface } from "node:readline";
 import firebaseConfig from "../../firebase.dev.json" with { type: "json" };
 import { CommandError, startProcess } from "../commands/command.js";
@@ -27,10 +27,7 @@ function writeLanConfig() {
 function startEmulators({ dataDirectory, isOpenToLan }) {
   const args = ["emulators:start", "--only", EMULATOR_NAMES.join(","), "--project", PROJECT_ID];
   args.push("--config", isOpenToLan ? writeLanConfig() : "firebase.dev.json", "--log-verbosity", "QUIET");
-  if (dataDirectory) {
-    mkdirSync(dataDirectory, { recursive: true });
-    args.push("--import", dataDirectory, "--export-on-exit");
-  }
+  if (dataDirectory) args.push("--import", dataDirectory, "--export-on-exit");
   // Detached from the terminal's Ctrl-C, so that it receives one SIGINT only: a second one aborts the data export.
   return startProcess("firebase", args, { detached: true, stdio: ["ignore", "pipe", "inherit"], env: CLI_ENVIRONMENT });
 }

@@ -40,6 +40,8 @@ function waitForSignal() {
 
 /** Runs `main`, which may return an exit code, until it ends or is interrupted. Then stops every child process. */
 export async function runCommand(main) {
+  // After an uncaught exception, which would otherwise leave the children running.
+  process.on("exit", stopProcesses);
   try {
     process.exitCode = await Promise.race([waitForSignal(), main()]);
   } catch (error) {
