@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import moment from "moment-timezone";
 import { addDays } from "../../domain/businessDate.js";
 import { parseQuerySnapshot, parseSnapshot } from "../../domain/documents.js";
-import { canServeDepartment } from "../../domain/members.js";
+import { isAdmin } from "../../domain/members.js";
 import { getRangeEndingAt, getWeekdayIndex, listDates } from "../../domain/reports/dateRange.js";
 import {
   applyCall,
@@ -19,11 +19,10 @@ import { createRandom, simulateWalkInDay } from "./walkInDay.js";
 
 const OPENING_TIME = "08:00";
 // Monday to Sunday: the week starts busy, and Sunday is closed.
-const UTILIZATION_BY_WEEKDAY = [0.72, 0.6, 0.52, 0.56, 0.66, 0.34, 0];
-const MEAN_SERVICE_SECS = [660, 540, 900];
+const UTILIZATION_BY_WEEKDAY = [0.78, 0.68, 0.62, 0.65, 0.73, 0.5, 0];
+// Long enough to keep the history small, since the Firestore emulator scans a whole collection for each query.
+const MEAN_SERVICE_SECS = [620, 480, 720];
 const CANCEL_PROBABILITY = 0.025;
-// Keeps the history small, since the Firestore emulator scans a whole collection for each query.
-const MAX_OPEN_COUNTER_COUNT = 2;
 
 function finishToken(issuedToken, { calledSec, servingSec, finishedSec }, { counter, member, getTime }) {
   const calledToken = applyCall(issuedToken, { counter, member, nowMs: getTime(calledSec) });
@@ -33,16 +32,15 @@ function finishToken(issuedToken, { calledSec, servingSec, finishedSec }, { coun
 
 function simulateTokens(getRandom, { businessDate, timeZone, department, counters, members }) {
   const utilization = UTILIZATION_BY_WEEKDAY[getWeekdayIndex(businessDate)];
-  const counterCount = Math.min(counters.length, MAX_OPEN_COUNTER_COUNT);
+  const counterCount = Math.min(counters.length, members.length);
   if (utilization === 0 || counterCount === 0) return [];
 
   const meanServiceSec = MEAN_SERVICE_SECS[department.sortOrder % MEAN_SERVICE_SECS.length];
   const openingAt = moment.tz(`${businessDate} ${OPENING_TIME}`, timeZone).valueOf();
   const getTime = (offsetSec) => openingAt + Math.round(offsetSec * 1000);
-  const shiftOffset = Math.floor(getRandom() * members.length);
 
   return simulateWalkInDay(getRandom, { counterCount, utilization, meanServiceSec }).map((visit, index) => {
-    const member = members[(visit.counterIndex + shiftOffset) % members.length];
+    const member = members[visit.counterIndex];
     const token = createToken({
       id: randomUUID(),
       department,
@@ -74,7 +72,10 @@ export async function createDemoHistory(db, companyId, { dayCount = 35 } = {}) {
 
   const tokens = departments.flatMap((department) => {
     const counters = allCounters.filter(({ departmentId }) => departmentId === department.id);
-    const members = allMembers.filter((member) => canServeDepartment(member, department.id));
+    // Nobody works two counters at once, so admins help only in the first department.
+    const members = allMembers.filter((member) =>
+      isAdmin(member) ? department === departments[0] : member.departmentIds.includes(department.id),
+    );
     return dates.flatMap((businessDate) =>
       simulateTokens(getRandom, { businessDate, timeZone, department, counters, members }),
     );

@@ -8,7 +8,7 @@ import { getCompanyRefs } from "../core/documents.js";
 // A daily report is `{ [departmentId]: summary }` for one business date.
 
 /** Twice the counters that a department can have. With compression, this keeps a daily report under 1 MiB. */
-export const MAX_STAFF_PER_DEPARTMENT = 100;
+const MAX_STAFF_PER_DEPARTMENT = 100;
 
 /** The most values that Firestore accepts in an `in` filter, and so the most dates of one computation. */
 export const MAX_DATES_PER_QUERY = 30;

@@ -1,10 +1,10 @@
 import { DomainError } from "../../../domain/DomainError";
 
-async function runDeviceOperation(failureReason, operation) {
+function runFileOperation(operation) {
   try {
-    return await operation();
+    return operation();
   } catch (error) {
-    throw new DomainError(failureReason, error.message);
+    throw new DomainError("EXPORT_FILE_FAILED", error.message);
   }
 }
 
@@ -14,9 +14,7 @@ async function runDeviceOperation(failureReason, operation) {
  */
 export async function shareReportCsv({ api, fileSharing, filter, signal, onProgress }) {
   const fileName = `callboard-${filter.startDate}-to-${filter.endDate}.csv`;
-  const file = await runDeviceOperation("EXPORT_FILE_FAILED", () =>
-    fileSharing.createFile({ fileName, mimeType: "text/csv" }),
-  );
+  const file = runFileOperation(() => fileSharing.createFile({ fileName, mimeType: "text/csv" }));
   // Deleted at the abort itself: by the time the pending page arrives, a new export may own the same path.
   signal.addEventListener("abort", file.deleteFile);
 
@@ -26,7 +24,7 @@ export async function shareReportCsv({ api, fileSharing, filter, signal, onProgr
     do {
       const page = await api.report.exportReport({ ...filter, cursor });
       if (signal.aborted) return;
-      await runDeviceOperation("EXPORT_FILE_FAILED", () => file.appendText(page.csv));
+      runFileOperation(() => file.appendText(page.csv));
       rowCount += page.rowCount;
       onProgress(rowCount);
       cursor = page.nextCursor;
@@ -38,5 +36,8 @@ export async function shareReportCsv({ api, fileSharing, filter, signal, onProgr
   } finally {
     signal.removeEventListener("abort", file.deleteFile);
   }
-  if (!signal.aborted) await runDeviceOperation("EXPORT_SHARE_FAILED", file.shareFile);
+
+  await file.shareFile().catch((error) => {
+    throw new DomainError("EXPORT_SHARE_FAILED", error.message);
+  });
 }

@@ -3,7 +3,7 @@ import { FREE_PLAN_LIMITS } from "../../../domain/plan";
 import { getRangeEndingAt } from "../../../domain/reports/dateRange";
 import ExportSheet from "../../components/admin/reports/ExportSheet";
 import ReportContent from "../../components/admin/reports/ReportContent";
-import ReportFilters, { ALL_DEPARTMENTS_LABEL } from "../../components/admin/reports/ReportFilters";
+import ReportFilters from "../../components/admin/reports/ReportFilters";
 import DataState from "../../components/DataState";
 import EmptyState from "../../components/EmptyState";
 import HeaderAction from "../../components/HeaderAction";
@@ -29,8 +29,8 @@ export default function ReportsScreen({ navigation }) {
   const range = period.range ?? getRangeEndingAt(company.businessDate, period.dayCount);
   const { report, error, isLoading, retryLoad } = useReport({ ...range, departmentId });
   const { progress, startExport, cancelExport } = useReportExport({ ...range, departmentId });
-  const departmentName = allDepartments.find(({ id }) => id === departmentId)?.name ?? ALL_DEPARTMENTS_LABEL;
-  const subtitle = `${formatRange(range, company.businessDate)} · ${departmentName}`;
+  const departmentName = allDepartments.find(({ id }) => id === departmentId)?.name;
+  const subtitle = [formatRange(range, company.businessDate), departmentName].filter(Boolean).join(" · ");
   const hasTokens = report?.issuedCount > 0;
   const openPlan = () => navigation.navigate("Plan", { limit: "reportDays" });
 

@@ -16,24 +16,23 @@ export default function ChartCard({ title, peakLabel, points, children }) {
   const [isListVisible, setIsListVisible] = useState(false);
   const peak = findPeak(points);
   const selectedPoint = points.find(({ key }) => key === selectedKey) ?? peak;
+  const isPeakSelected = selectedPoint === peak && peak.value > 0;
 
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text variant="subheading" role="heading">
-            {title}
+        <Text variant="subheading" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="caption" tone="muted" aria-live="polite">
+          {`${isPeakSelected ? `${peakLabel}: ` : ""}${selectedPoint.label} · `}
+          <Text variant="caption" tone="accent" style={styles.value}>
+            {selectedPoint.valueText}
           </Text>
-          <Text variant="caption" tone="muted" aria-live="polite">
-            {`${selectedPoint === peak && peak.value > 0 ? `${peakLabel}: ` : ""}${selectedPoint.label} · `}
-            <Text variant="caption" tone="accent" style={styles.value}>
-              {selectedPoint.valueText}
-            </Text>
-          </Text>
-        </View>
-        <View style={styles.listButton}>
-          <IconButton icon="list" label={`${title}, as a list`} onPress={() => setIsListVisible(true)} />
-        </View>
+        </Text>
+      </View>
+      <View style={styles.listButton}>
+        <IconButton icon="list" label={`${title}, as a list`} onPress={() => setIsListVisible(true)} />
       </View>
       {children({ selectedKey: selectedPoint.key, onSelect: setSelectedKey })}
       <ValueListSheet isVisible={isListVisible} title={title} points={points} onClose={() => setIsListVisible(false)} />

@@ -24,7 +24,7 @@ const SERIES_BY_NAME = {
 };
 const SERIES_OPTIONS = Object.entries(SERIES_BY_NAME).map(([value, { label }]) => ({ value, label }));
 
-const WEEK_AXIS = { pattern: "dd", maxLabelCount: 7 };
+const WEEK_AXIS = { pattern: "ddd", maxLabelCount: 7 };
 const DATE_AXIS = { pattern: "D MMM", maxLabelCount: 4 };
 
 export default function DailyTrendCard({ days }) {

@@ -11,7 +11,7 @@ function ExportFailure({ error, onRetry }) {
   const message = error.reason === "NETWORK" ? "Check your connection and try again." : getErrorMessage(error);
   return (
     <>
-      <Notice tone="failure" title="Export failed. Nothing was shared." message={message} />
+      <Notice tone="failure" title="Export failed" message={message} />
       <Button label="Try again" icon="refresh" onPress={onRetry} />
     </>
   );

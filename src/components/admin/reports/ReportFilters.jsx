@@ -9,8 +9,6 @@ import Chip from "../../Chip";
 import PickerSheet from "../../PickerSheet";
 import DateRangeSheet from "./DateRangeSheet";
 
-export const ALL_DEPARTMENTS_LABEL = "All departments";
-
 const PRESETS = [
   { label: "Today", dayCount: 1 },
   { label: "7 days", dayCount: 7 },
@@ -22,7 +20,7 @@ function listDepartmentOptions(departments) {
   const options = [...departments]
     .sort((a, b) => a.archived - b.archived)
     .map(({ id, name, archived }) => ({ value: id, label: name, description: archived ? "Archived" : undefined }));
-  return [{ value: null, label: ALL_DEPARTMENTS_LABEL }, ...options];
+  return [{ value: null, label: "All departments" }, ...options];
 }
 
 export default function ReportFilters({

@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "flex-start" },
-  titles: { flex: 1, gap: spacing.xxs },
+  header: { gap: spacing.xs },
+  title: { marginRight: spacing.xxl },
   value: { fontWeight: "800" },
-  listButton: { marginTop: -spacing.md, marginRight: -spacing.md },
+  listButton: { position: "absolute", top: spacing.xxs, right: spacing.xs },
 });

@@ -2,6 +2,8 @@ import { StyleSheet } from "react-native";
 import { colors, sizes, spacing, tones, typography } from "../../theme";
 
 const CIRCLE_SIZE = 40;
+// The header and six weeks, so that the month arrows stay in place from month to month.
+const CALENDAR_HEIGHT = 84 + 6 * sizes.touchTarget;
 
 export const calendarTheme = {
   calendarBackground: colors.surface,
@@ -14,7 +16,7 @@ export const calendarTheme = {
 };
 
 export const styles = StyleSheet.create({
-  calendar: { marginHorizontal: -spacing.md },
+  calendar: { minHeight: CALENDAR_HEIGHT, marginHorizontal: -spacing.md },
   day: { alignSelf: "stretch", alignItems: "center", justifyContent: "center", height: sizes.touchTarget },
   band: { position: "absolute", left: 0, right: 0, height: CIRCLE_SIZE, backgroundColor: tones.accent.border },
   bandStart: { left: "50%" },
