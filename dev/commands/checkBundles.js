@@ -17,6 +17,7 @@ runCommand(async () => {
   process.on("exit", () => rmSync(temporaryDirectory, { recursive: true }));
   const outputDirectory = path.join(temporaryDirectory, "dist");
 
+  // --source-maps moves the debug information out of the bytecode, as Gradle's release build does.
   const args = ["export", "--platform", "android", "--platform", "ios", "--source-maps"];
   const exitCode = await startProcess("expo", [...args, "--output-dir", outputDirectory], {
     // Metro's cache is under TMPDIR. A shared one would carry the inlined sample values into a real build.
