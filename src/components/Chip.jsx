@@ -5,7 +5,7 @@ import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-export default function Chip({ label, icon, isSelected = false, onPress, role = "radio" }) {
+export default function Chip({ label, icon, isSelected = false, isDisabled = false, onPress, role = "radio" }) {
   const color = isSelected ? colors.white : colors.inkSoft;
   return (
     <Touchable
@@ -13,7 +13,8 @@ export default function Chip({ label, icon, isSelected = false, onPress, role = 
       aria-label={label}
       aria-checked={role === "button" ? undefined : isSelected}
       onPress={onPress}
-      style={styles.target}
+      disabled={isDisabled}
+      style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}

@@ -4,7 +4,17 @@ import Chip from "./Chip";
 import Field from "./Field";
 
 /** `value` is one option's value, or an array of them if `isMultiple`. */
-export default function ChipGroup({ label, isLabelHidden, hint, error, options, value, onChange, isMultiple = false }) {
+export default function ChipGroup({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+  isMultiple = false,
+  isDisabled,
+}) {
   function renderChip(option) {
     const isSelected = isMultiple ? value.includes(option.value) : value === option.value;
     const toggleOption = () =>
@@ -16,6 +26,7 @@ export default function ChipGroup({ label, isLabelHidden, hint, error, options, 
         label={option.label}
         icon={isMultiple && isSelected ? "checkmark" : option.icon}
         isSelected={isSelected}
+        isDisabled={isDisabled}
         onPress={isMultiple ? toggleOption : () => onChange(option.value)}
       />
     );

@@ -5,7 +5,7 @@ import DataState from "./DataState";
 const EMPTY_HINT = "There are no departments yet. Add one under Manage, then come back.";
 
 /** Selects any number of departments. `value` is an array of ids. */
-export default function DepartmentPicker({ label = "Departments", hint, error, value, onChange }) {
+export default function DepartmentPicker({ label = "Departments", hint, ...fieldProps }) {
   const result = useDepartments();
   return (
     <DataState result={result}>
@@ -14,10 +14,8 @@ export default function DepartmentPicker({ label = "Departments", hint, error, v
           isMultiple
           label={label}
           hint={result.departments.length === 0 ? EMPTY_HINT : hint}
-          error={error}
           options={result.departments.map(({ id, name }) => ({ value: id, label: name }))}
-          value={value}
-          onChange={onChange}
+          {...fieldProps}
         />
       )}
     </DataState>

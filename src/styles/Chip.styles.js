@@ -24,5 +24,6 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.ink, backgroundColor: colors.ink },
+  disabled: { opacity: 0.6 },
   label: { flexShrink: 1 },
 });

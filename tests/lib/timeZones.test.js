@@ -20,6 +20,12 @@ test.each([
   expect(searchTimeZones(query)).toEqual([expectedTimeZone]);
 });
 
+test("a city that starts with the query is listed before one that contains it", () => {
+  const timeZones = searchTimeZones("san");
+
+  expect(timeZones.indexOf("America/Santiago")).toBeLessThan(timeZones.indexOf("America/Los_Angeles"));
+});
+
 test("an option shows the offset in effect at timestampMs", () => {
   expect(listTimeZoneOptions("Europe/London", JULY_MS)[0]).toMatchObject({
     label: "London",

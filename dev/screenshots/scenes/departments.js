@@ -1,7 +1,8 @@
 import { expireProPlan } from "../../../tests/support/accountFixtures.js";
 
 async function openDepartments(openDevice, { admin }) {
-  const page = await openDevice({ user: admin, settings: { lastTabName: "Manage" } });
+  const page = await openDevice({ user: admin });
+  await page.getByRole("tab", { name: "Manage" }).click();
   await page.getByRole("button", { name: /^Departments/ }).click();
   await page.getByRole("button", { name: "Add department" }).waitFor();
   return page;

@@ -47,7 +47,7 @@ export default function JoinCompanyForm({ invites, screenProps, onCreateCompany 
           />
         </Card>
       ))}
-      <Button variant="text" label="Create my own company instead" onPress={onCreateCompany} />
+      <Button variant="secondary" label="Create my own company instead" onPress={onCreateCompany} />
       <DeleteAccountButton />
     </Screen>
   );

@@ -30,7 +30,7 @@ export default function ResendCodeButton({ api, email, onCodeSent }) {
       {notice && <Notice {...notice} />}
       {remainingSec > 0 ? (
         <Text variant="caption" tone="muted" isCentered>
-          {`No email? Check your spam folder, or ask for a new code in ${remainingSec}\u00a0s.`}
+          {`No email? Check your spam folder.\nYou can ask for a new code in ${remainingSec} s.`}
         </Text>
       ) : (
         <Button variant="text" label="Send a new code" isLoading={isPending} onPress={resendCode} />

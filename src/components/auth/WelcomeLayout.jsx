@@ -4,6 +4,7 @@ import { useBrand } from "../../hooks/useBrand";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { styles } from "../../styles/auth/WelcomeLayout.styles";
+import { spacing } from "../../styles/theme";
 import BrandGradient from "../BrandGradient";
 import BrandMark from "../BrandMark";
 import OfflineBanner from "../OfflineBanner";
@@ -23,13 +24,14 @@ export default function WelcomeLayout({ children }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <BrandGradient colors={colors} style={[styles.background, !isWide && styles.narrowBackground]} />
+      {isWide && <BrandGradient colors={colors} style={styles.background} />}
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isWide && styles.wideContent]}
       >
-        <View style={[styles.hero, isWide && styles.wideHero, { marginTop: insets.top }]}>
+        <View style={[styles.hero, isWide && styles.wideHero, { paddingTop: insets.top + spacing.xl }]}>
+          {!isWide && <BrandGradient colors={colors} style={[styles.background, styles.heroBackground]} />}
           {hasBrandMark && <BrandMark size={76} />}
           <Text variant="display" tone="inverse" role="heading">
             Callboard

@@ -4,7 +4,8 @@ import { colors, radii, sizes, spacing } from "../theme";
 export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   background: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
-  narrowBackground: { bottom: "30%" },
+  // Extends behind the rounded corners of the panel.
+  heroBackground: { bottom: -radii.xl },
   content: { flexGrow: 1 },
   wideContent: {
     flexDirection: "row",
