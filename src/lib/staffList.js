@@ -1,6 +1,6 @@
 import { isAdmin } from "../../domain/members";
 import { formatCount } from "./format";
-import { matchesSearch } from "./search";
+import { searchOptions } from "./search";
 
 const MAX_NAMED_DEPARTMENT_COUNT = 2;
 
@@ -23,17 +23,15 @@ export function summarizeAssignment(memberOrInvite, departments) {
   return names.length > MAX_NAMED_DEPARTMENT_COUNT ? formatCount(names.length, "department") : names.join(", ");
 }
 
-/** The rows of Staff that match `query`, each `{ id, member }` or `{ id, invite }`: own member, invites, the rest. */
+/** The rows of Staff that match `query`, each with a `member` or an `invite`: the user, then invites, then the rest. */
 export function listStaffRows({ members, invites, ownUserId, query }) {
-  const memberRows = members.map((member) => ({ id: member.id, member }));
-  const inviteRows = [...invites]
-    .sort((a, b) => b.invitedAt - a.invitedAt)
-    .map((invite) => ({ id: invite.id, invite }));
-  const otherRows = memberRows
-    .filter(({ id }) => id !== ownUserId)
-    .sort((a, b) => a.member.displayName.localeCompare(b.member.displayName));
-
-  return [...memberRows.filter(({ id }) => id === ownUserId), ...inviteRows, ...otherRows].filter(
-    ({ member, invite }) => matchesSearch(member ? `${member.displayName} ${member.email}` : invite.email, query),
-  );
+  const memberRows = members
+    .map((member) => ({ id: member.id, label: member.displayName, description: member.email, member }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  const inviteRows = invites
+    .map((invite) => ({ id: invite.id, label: invite.email, invite }))
+    .sort((a, b) => b.invite.invitedAt - a.invite.invitedAt);
+  const isOwnRow = ({ id }) => id === ownUserId;
+  const rows = [...memberRows.filter(isOwnRow), ...inviteRows, ...memberRows.filter((row) => !isOwnRow(row))];
+  return searchOptions(rows, query);
 }

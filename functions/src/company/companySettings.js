@@ -45,7 +45,7 @@ export async function updateCompany(context, { companyId, ...settings }) {
   await runAdminTransaction(context, companyId, async ({ transaction, refs, company, member, nowMs }) => {
     assertCoveredByPlan(company, "members", member.id, nowMs);
     const companyName = settings.name ?? company.name;
-    const outdatedInvites = companyName === company.name ? [] : await readInvites(transaction, db, companyId);
+    const outdatedInvites = companyName === company.name ? [] : await readInvites(refs);
     for (const { id } of outdatedInvites) transaction.update(db.collection("invites").doc(id), { companyName });
     transaction.update(refs.company, serializeFields({ ...settings, name: companyName }));
   });

@@ -20,7 +20,7 @@ async function beginCompanyDeletion({ db, getCurrentTime }, { transaction, refs,
       field: "confirmationName",
     });
   }
-  const invites = await readInvites(transaction, db, company.id);
+  const invites = await readInvites(refs);
   for (const { id } of invites) transaction.delete(db.collection("invites").doc(id));
   deleteMember(transaction, refs, userId);
   transaction.delete(refs.company);
@@ -50,7 +50,7 @@ export async function resumeCompanyDeletions(services) {
 
 export async function deleteCompany(context, { companyId, confirmationName }) {
   await runAdminTransaction(context, companyId, async ({ transaction, refs, company, member }) => {
-    const memberCount = (await readMembers(transaction, refs)).length;
+    const memberCount = (await readMembers(refs)).length;
     if (memberCount > 1) {
       throw new DomainError("COMPANY_HAS_MEMBERS", `memberCount is ${memberCount}; only a sole member can delete`);
     }
@@ -69,7 +69,7 @@ export async function deleteAccount(context, { confirmationName }) {
     if (!companyId) return null;
     const refs = getCompanyRefs(db, companyId);
     const company = parseRequiredSnapshot(await transaction.get(refs.company));
-    const members = await readMembers(transaction, refs);
+    const members = await readMembers(refs);
     if (members.length > 1) {
       await detachMember(transaction, refs, members, userId);
       return null;

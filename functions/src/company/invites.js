@@ -21,13 +21,13 @@ function createInviteNotFoundError(inviteId) {
 
 function storeInvite(context, inviteRef, { companyId, email, role, departmentIds }) {
   return runAdminTransaction(context, companyId, async ({ transaction, refs, company, member, nowMs }) => {
-    const members = await readMembers(transaction, refs);
+    const members = await readMembers(refs);
     if (members.some((candidate) => candidate.email === email)) {
       throw new DomainError("ALREADY_A_MEMBER", `email is a member of companyId ${companyId}`, { field: "email" });
     }
     await assertDepartmentsExist(transaction, refs, departmentIds);
 
-    const storedInvites = await readInvites(transaction, context.db, companyId);
+    const storedInvites = await readInvites(refs);
     const expiresAt = nowMs + INVITE_LIFETIME_MS;
     const invite = { companyId, companyName: company.name, email, role, departmentIds, invitedAt: nowMs, expiresAt };
     const invites = [...storedInvites.filter(({ id }) => id !== inviteRef.id), invite];
@@ -57,9 +57,10 @@ export async function inviteMember(context, parameters) {
 
 export function revokeInvite(context, { companyId, inviteId }) {
   const inviteRef = context.db.collection("invites").doc(inviteId);
-  return runAdminTransaction(context, companyId, async ({ transaction }) => {
+  return runAdminTransaction(context, companyId, async ({ transaction, refs }) => {
     if ((await transaction.get(inviteRef)).get("companyId") !== companyId) throw createInviteNotFoundError(inviteId);
     transaction.delete(inviteRef);
+    writeMemberScope(transaction, refs, await readMembers(refs));
   });
 }
 
@@ -95,7 +96,7 @@ export async function acceptInvite(context, { inviteId, displayName }) {
 
     const refs = getCompanyRefs(db, invite.companyId);
     const company = parseRequiredSnapshot(await transaction.get(refs.company));
-    const otherMembers = await readMembers(transaction, refs);
+    const otherMembers = await readMembers(refs);
     const members = [...otherMembers, createMember(transaction, refs, { ...invite, userId, displayName })];
     // Pro may have expired since the invite was sent. Other invites are not counted: the first to accept joins.
     assertWithinPlanLimit(company, "members", countPlanMembers({ members, invites: [] }, nowMs), nowMs);

@@ -6,12 +6,15 @@ import { getDefaultDisplayName } from "../../../domain/schemas/member.js";
 import { getUserRef } from "../auth/accounts.js";
 import { serializeFields } from "../core/documents.js";
 
-export async function readMembers(transaction, refs) {
-  return parseQuerySnapshot(await transaction.get(refs.members));
+// Every change to members or invites writes the company document, so a transaction that has read that document sees
+// stable lists. They are queried outside the transaction, which spares a lock on each of up to 1,000 documents.
+
+export async function readMembers(refs) {
+  return parseQuerySnapshot(await refs.members.get());
 }
 
-export async function readInvites(transaction, db, companyId) {
-  return parseQuerySnapshot(await transaction.get(db.collection("invites").where("companyId", "==", companyId)));
+export async function readInvites({ company }) {
+  return parseQuerySnapshot(await company.firestore.collection("invites").where("companyId", "==", company.id).get());
 }
 
 /** Reading the user document in `transaction` also serializes parallel attempts to join or create a company. */

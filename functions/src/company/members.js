@@ -24,7 +24,7 @@ export function updateMember(context, { companyId, userId, role, departmentIds, 
   return runAdminTransaction(context, companyId, async ({ transaction, refs, company, member: admin, nowMs }) => {
     const storedMember = parseRequiredSnapshot(await transaction.get(refs.members.doc(userId)));
     const member = { ...storedMember, ...serializeFields({ role, departmentIds, status }) };
-    const members = (await readMembers(transaction, refs)).map((other) => (other.id === userId ? member : other));
+    const members = (await readMembers(refs)).map((other) => (other.id === userId ? member : other));
 
     if (role || departmentIds) {
       assertCoveredByPlan(company, "members", admin.id, nowMs);
@@ -32,7 +32,7 @@ export function updateMember(context, { companyId, userId, role, departmentIds, 
       await assertDepartmentsExist(transaction, refs, departmentIds ?? []);
     }
     if (storedMember.status === "disabled" && member.status === "active") {
-      const invites = await readInvites(transaction, context.db, companyId);
+      const invites = await readInvites(refs);
       assertWithinPlanLimit(company, "members", countPlanMembers({ members, invites }, nowMs), nowMs);
     }
 
@@ -54,13 +54,13 @@ export async function detachMember(transaction, refs, members, userId) {
 export function removeMember(context, { companyId, userId }) {
   return runAdminTransaction(context, companyId, async ({ transaction, refs }) => {
     parseRequiredSnapshot(await transaction.get(refs.members.doc(userId)));
-    await detachMember(transaction, refs, await readMembers(transaction, refs), userId);
+    await detachMember(transaction, refs, await readMembers(refs), userId);
   });
 }
 
 export function leaveCompany(context, { companyId }) {
   return context.db.runTransaction(async (transaction) => {
     const { refs, member } = await readMembership(context, transaction, companyId);
-    await detachMember(transaction, refs, await readMembers(transaction, refs), member.id);
+    await detachMember(transaction, refs, await readMembers(refs), member.id);
   });
 }

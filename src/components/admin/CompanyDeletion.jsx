@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMembers } from "../../hooks/useMembers";
-import { formatCount } from "../../lib/format";
 import DeleteCompanyRow from "../account/DeleteCompanyRow";
 import DataState from "../DataState";
 import ListCard from "../ListCard";
@@ -10,22 +9,22 @@ import Section from "../Section";
 export default function CompanyDeletion() {
   const navigation = useNavigation();
   const { members, ...membersResult } = useMembers();
-  const otherMemberCount = members.length - 1;
+  const hasOtherMembers = members.length > 1;
 
   return (
     <Section title="Closing down">
       <DataState result={membersResult}>
         {() => (
           <>
-            {otherMemberCount > 0 && (
+            {hasOtherMembers && (
               <Notice
-                message={`Only its last member can delete a company. Remove the ${formatCount(otherMemberCount, "other member")} first.`}
+                message="Only its last member can delete a company. Remove everyone else first."
                 actionLabel="Open Staff"
                 onAction={() => navigation.navigate("Staff")}
               />
             )}
             <ListCard>
-              <DeleteCompanyRow isDisabled={otherMemberCount > 0} />
+              <DeleteCompanyRow isDisabled={hasOtherMembers} />
             </ListCard>
           </>
         )}
