@@ -1,4 +1,4 @@
-const LINE_HEIGHT_EM = 1.5;
+import { RASTER_LINE_HEIGHT_EM } from "../../src/lib/printing/paper";
 
 function wrapText(context, text, maxWidth) {
   const lines = [""];
@@ -15,7 +15,7 @@ function wrapText(context, text, maxWidth) {
 
 async function rasterizeText({ text, isBold, fontSizeDots, widthDots }) {
   const font = `${isBold ? "bold" : "normal"} ${fontSizeDots}px sans-serif`;
-  const lineHeight = fontSizeDots * LINE_HEIGHT_EM;
+  const lineHeight = fontSizeDots * RASTER_LINE_HEIGHT_EM;
   const canvas = document.createElement("canvas");
   const context = Object.assign(canvas.getContext("2d"), { font });
   const lines = wrapText(context, text, widthDots);

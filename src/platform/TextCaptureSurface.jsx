@@ -2,9 +2,7 @@ import { useRef } from "react";
 import { PixelRatio, StyleSheet, Text, View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { useStore } from "zustand";
-
-// Leaves room for the marks above and below Arabic, Devanagari and Vietnamese letters.
-const LINE_HEIGHT_EM = 1.5;
+import { RASTER_LINE_HEIGHT_EM } from "../lib/printing/paper";
 
 // On iOS the default method, drawViewHierarchyInRect, can return a blank image for a view outside the window.
 const CAPTURE_OPTIONS = { format: "png", result: "base64", useRenderInContext: true };
@@ -28,7 +26,10 @@ function TextCapture({ text, isBold, fontSizeDots, widthDots, onCapture }) {
     >
       <Text
         allowFontScaling={false}
-        style={[styles.text, { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM, fontWeight: isBold ? "700" : "400" }]}
+        style={[
+          styles.text,
+          { fontSize, lineHeight: fontSize * RASTER_LINE_HEIGHT_EM, fontWeight: isBold ? "700" : "400" },
+        ]}
       >
         {text}
       </Text>

@@ -5,7 +5,13 @@ import { MAX_PRINT_LOGO_DOTS } from "../../../domain/branding";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useSession } from "../../hooks/useSession";
 import { convertBitmapToSvgPath } from "../../lib/printing/images";
-import { CHARACTER_CELL, LINE_HEIGHT_DOTS, MONOSPACE_FONT_SIZE_DOTS, PAPER_SIZES } from "../../lib/printing/paper";
+import {
+  CHARACTER_CELL,
+  LINE_HEIGHT_DOTS,
+  MONOSPACE_FONT_SIZE_DOTS,
+  PAPER_SIZES,
+  RASTER_LINE_HEIGHT_EM,
+} from "../../lib/printing/paper";
 import { createSampleToken, createTicket } from "../../lib/printing/ticket";
 import { styles } from "../../styles/printing/TicketPreview.styles";
 import { colors } from "../../styles/theme";
@@ -15,6 +21,13 @@ const MARGIN_DOTS = 24;
 // Slightly more than the printable width, so that rounding cannot wrap a full line.
 const SLACK_DOTS = 6;
 const MAX_DOT_SIZE = 0.62;
+
+function getFontStyle({ type, scale }, dotSize) {
+  const cellHeight = CHARACTER_CELL.heightDots * scale * dotSize;
+  if (type === "rasterText") return { fontSize: cellHeight, lineHeight: cellHeight * RASTER_LINE_HEIGHT_EM };
+  const fontSize = MONOSPACE_FONT_SIZE_DOTS * scale * dotSize;
+  return [styles.printerFont, { fontSize, lineHeight: Math.max(LINE_HEIGHT_DOTS * dotSize, cellHeight) }];
+}
 
 function PrintedLogo({ bitmap, dotSize }) {
   const { width, height } = bitmap;
@@ -35,13 +48,13 @@ function UnsavedLogo({ url, dotSize }) {
 function TicketElement({ element, dotSize }) {
   if (element.type === "blankLine") return <View style={{ height: LINE_HEIGHT_DOTS * dotSize }} />;
   if (element.type === "logo") return <PrintedLogo bitmap={element.bitmap} dotSize={dotSize} />;
-  const { text, isBold, scale } = element;
-  const fontSize = MONOSPACE_FONT_SIZE_DOTS * scale * dotSize;
-  const lineHeight = Math.max(LINE_HEIGHT_DOTS, CHARACTER_CELL.heightDots * scale) * dotSize;
   // The paper does not follow the phone's font scale.
   return (
-    <Text allowFontScaling={false} style={[styles.text, isBold && styles.boldText, { fontSize, lineHeight }]}>
-      {text}
+    <Text
+      allowFontScaling={false}
+      style={[styles.text, element.isBold && styles.boldText, getFontStyle(element, dotSize)]}
+    >
+      {element.text}
     </Text>
   );
 }

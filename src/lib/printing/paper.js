@@ -14,3 +14,6 @@ export const LINE_HEIGHT_DOTS = 30;
 
 /** The font size at which a monospace glyph, which advances 0.6 em, is one character cell wide. */
 export const MONOSPACE_FONT_SIZE_DOTS = 20;
+
+/** Leaves room for the marks above and below Arabic, Devanagari and Vietnamese letters. */
+export const RASTER_LINE_HEIGHT_EM = 1.5;

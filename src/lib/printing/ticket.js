@@ -24,9 +24,16 @@ function formatWaitingAhead(waitingAheadCount) {
   return `${formatCount(waitingAheadCount, "person", "people")} ahead of you`;
 }
 
+/** `text` in printable ASCII, or null if it has no such form. Phone keyboards insert typographic punctuation. */
+function convertToAscii(text) {
+  const asciiText = text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/[–—]/g, "-");
+  return /^[ -~]*$/.test(asciiText) ? asciiText : null;
+}
+
 /**
  * Lays out a ticket as centered elements, from top to bottom: `{ type: "logo", bitmap }`, `{ type: "blankLine" }` and
- * `{ type: "text", text, isBold, scale }`, where `scale` multiplies the printer's character cell.
+ * `{ type: "text" | "rasterText", text, isBold, scale }`, where `scale` multiplies the printer's character cell.
+ * Code pages differ by vendor, so only ASCII is "text", in the printer's font; the phone draws "rasterText".
  */
 export function createTicket({ brand, token, timeZone, widthMm }) {
   const { widthDots, columnCount } = PAPER_SIZES[widthMm];
@@ -36,8 +43,10 @@ export function createTicket({ brand, token, timeZone, widthMm }) {
   // Text takes the largest scale at which it fits one line. Control characters would be printer commands.
   function createTextElement(rawText, { isBold = false, maxScale = 1 } = {}) {
     const text = normalizeText(rawText);
-    const fittingScale = Math.floor(columnCount / [...text].length);
-    return text && { type: "text", text, isBold, scale: Math.max(1, Math.min(maxScale, fittingScale)) };
+    if (!text) return null;
+    const asciiText = convertToAscii(text);
+    const scale = Math.max(1, Math.min(maxScale, Math.floor(columnCount / [...text].length)));
+    return { type: asciiText ? "text" : "rasterText", text: asciiText ?? text, isBold, scale };
   }
 
   return [

@@ -23,15 +23,9 @@ function createEncoder(widthMm) {
   });
 }
 
-/** `text` in printable ASCII, or null if it has no such form. Phone keyboards insert typographic punctuation. */
-function convertToAscii(text) {
-  const asciiText = text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/[–—]/g, "-");
-  return /^[ -~]*$/.test(asciiText) ? asciiText : null;
-}
-
 /**
- * Creates `encodeTicket(ticket, widthMm)`, which resolves to ESC/POS bytes. Code pages differ by vendor, so text that
- * is not ASCII is drawn by `rasterizeText` and sent as an image. The bytes of recent images are reused.
+ * Creates `encodeTicket(ticket, widthMm)`, which resolves to ESC/POS bytes. The logo and the lines that
+ * `rasterizeText` draws are sent as images, and the bytes of recent images are reused.
  */
 export function createTicketEncoder({ rasterizeText }) {
   const imageBytesByKey = new Map();
@@ -60,9 +54,8 @@ export function createTicketEncoder({ rasterizeText }) {
 
   function encodeElement(element, widthMm) {
     if (element.type === "blankLine") return createEncoder(widthMm).newline().encode();
-    const asciiText = element.type === "text" && convertToAscii(element.text);
-    if (!asciiText) return getImageBytes(element, widthMm);
-    return createEncoder(widthMm).bold(element.isBold).size(element.scale).line(asciiText).encode();
+    if (element.type !== "text") return getImageBytes(element, widthMm);
+    return createEncoder(widthMm).bold(element.isBold).size(element.scale).line(element.text).encode();
   }
 
   return async function encodeTicket(ticket, widthMm) {

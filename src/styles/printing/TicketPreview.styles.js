@@ -9,12 +9,8 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.white,
     boxShadow: `0 0 0 1px ${colors.border}, 0 4px 12px ${colors.border}`,
   },
-  text: {
-    alignSelf: "stretch",
-    color: colors.black,
-    fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
-    textAlign: "center",
-  },
+  text: { alignSelf: "stretch", color: colors.black, textAlign: "center" },
+  printerFont: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
   boldText: { fontWeight: "700" },
   unsavedLogo: { filter: "grayscale(1)" },
 });
