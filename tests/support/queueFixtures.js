@@ -59,10 +59,10 @@ export async function createTokenWithStatus(queue, status) {
 }
 
 /** Calls, serves and completes the next token at the first counter. Returns its label. */
-export async function serveNextToken({ server, staff, counterId }, serviceDurationMs = 0) {
+export async function serveNextToken({ server, staff, counterId }, serviceDurationMs) {
   const { tokenId, label } = await callNextToken(staff.client, counterId);
   await sendTokenAction(staff, "serveToken", tokenId);
-  server.clock.advanceTime(serviceDurationMs);
+  if (serviceDurationMs) server.clock.advanceTime(serviceDurationMs);
   await sendTokenAction(staff, "completeToken", tokenId);
   return label;
 }
