@@ -6,7 +6,7 @@ import ListRow from "./ListRow";
 const TRACK_COLORS = { false: colors.borderStrong, true: tones.success.text };
 
 /** The whole row is the control, so the Switch only shows the state. */
-export default function SwitchRow({ label, hint, value, onChange, isDisabled }) {
+export default function SwitchRow({ label, hint, value, onChange, isCompact, isDisabled }) {
   return (
     <ListRow
       role="switch"
@@ -15,6 +15,7 @@ export default function SwitchRow({ label, hint, value, onChange, isDisabled }) 
       title={label}
       subtitle={hint}
       hasChevron={false}
+      isCompact={isCompact}
       isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       trailing={

@@ -19,6 +19,8 @@ export function useAction(action, { showError, onPlanLimit } = {}) {
   const isPendingRef = useRef(false);
 
   function handleError(error) {
+    // Without a reason the user sees only a generic message, so the cause has to reach the log.
+    if (!error.reason) console.error(error);
     if (error.reason === "PLAN_LIMIT" && member && isAdmin(member)) {
       onPlanLimit?.();
       navigation.navigate("Plan", { limit: error.details.limit });

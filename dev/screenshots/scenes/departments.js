@@ -22,7 +22,7 @@ export const scenes = {
 
     await page.getByRole("button", { name: "Cancel" }).click();
     await expireProPlan(company);
-    await page.getByText("Read-only").first().waitFor();
+    await page.getByRole("button", { name: "See plans" }).waitFor();
     await capture(page, "read-only");
   },
 

@@ -5,7 +5,6 @@ import Card from "../Card";
 import FormField from "../FormField";
 import IconButton from "../IconButton";
 import Notice from "../Notice";
-import Text from "../Text";
 
 function suggestCounterName(counters) {
   const usedNames = new Set(counters.map(({ name }) => name.trim().toLowerCase()));
@@ -25,10 +24,7 @@ export default function CounterFields({ form, isDisabled }) {
   }
 
   return (
-    <Card title="Counters">
-      <Text variant="caption" tone="muted">
-        The desks, windows or rooms that customers are called to.
-      </Text>
+    <Card title="Counters" detail="Desks, windows or rooms">
       {fields.map(({ id }, index) => (
         <FormField
           key={id}

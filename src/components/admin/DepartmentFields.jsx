@@ -59,11 +59,12 @@ export default function DepartmentFields({ form, isDisabled }) {
         </Text>
       </Card>
       <CounterFields {...fieldProps} />
-      <Card title="Service">
+      <Card>
         <FormField
           {...fieldProps}
           name="active"
           component={SwitchRow}
+          isCompact
           label="Active"
           hint="Turn off to stop new tokens. Those waiting can still be called."
         />
@@ -71,6 +72,7 @@ export default function DepartmentFields({ form, isDisabled }) {
           {...fieldProps}
           name="isPriorityEnabled"
           component={SwitchRow}
+          isCompact
           label="Priority tokens"
           hint="For elderly, disabled or urgent visitors."
         />
