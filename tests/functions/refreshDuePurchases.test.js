@@ -154,6 +154,17 @@ test("a refund of one purchase leaves the period that another purchase paid for"
   expect(await readPlanExpiry()).toBe(expiresAt + RENEWAL_MARGIN_MS);
 });
 
+test("two refunds of one company that are applied concurrently end Pro", async () => {
+  updateSubscription(await buyPro(company, "appStore", { expiresAt: getTimeAfter(10 * DAY_MS) }), {
+    state: "refunded",
+  });
+  updateSubscription(await buyPro(company, "appStore"), { state: "refunded" });
+
+  await runScheduleAfter(DAY_MS);
+
+  expect(await readIsPro(company)).toBe(false);
+});
+
 test("a failed acknowledgement grants Pro and is repeated on the next run", async () => {
   const receipt = await buyPro(company, "googlePlay", { failsAcknowledgement: true });
   expect(await readIsPro(company)).toBe(true);
@@ -182,6 +193,25 @@ test("the purchase of a deleted company is dropped, and the company is not recre
 
   expect(await readPurchases()).toEqual([]);
   expect(await readDocument(company.refs.company)).toBeNull();
+});
+
+test("a delayed answer from the store does not undo a later one", async () => {
+  const receipt = await buyPro(company, "appStore");
+  updateSubscription(receipt, { state: "expired" });
+  const verifier = server.receiptVerifiers.appStore;
+  const { fetchSubscription } = verifier;
+  jest.spyOn(verifier, "fetchSubscription").mockImplementationOnce(async (purchaseToken) => {
+    const staleSubscription = await fetchSubscription(purchaseToken);
+    server.clock.advanceTime(1000);
+    updateSubscription(receipt, { state: "active", expiresAt: getTimeAfter(30 * DAY_MS) });
+    await company.admin.client.verifyReceipt(receipt);
+    return staleSubscription;
+  });
+
+  await runScheduleAfter(30 * DAY_MS);
+
+  expect(await readIsPro(company)).toBe(true);
+  expect(await readPurchases()).toHaveLength(1);
 });
 
 describe("an operator's grant", () => {

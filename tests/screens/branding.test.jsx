@@ -84,6 +84,7 @@ test("a picked logo is shown and saved", async () => {
 
   await app.pressButton("Choose logo");
   expect(await app.findByLabelText("Your logo")).toHaveProp("source", { uri: logoUrl });
+  expect(app.getByLabelText("New logo")).toHaveProp("source", { uri: logoUrl });
   await saveBranding(app);
 
   expect(await readLogo(company)).toMatchObject({ logoUrl });

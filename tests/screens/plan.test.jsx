@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { act, waitFor } from "@testing-library/react-native";
 import { PURCHASE_OUTCOMES } from "../../dev/billing/fakeBilling";
 import { createBillingAdapter } from "../../src/platform/billing";
@@ -24,7 +25,7 @@ function createFreeCompany() {
 /** A store account that has paid for `company`, whose receipt the server has not seen. */
 async function createPaidBilling(company, outcome = PURCHASE_OUTCOMES.succeed) {
   const billing = createFakeBilling();
-  const accountToken = crypto.randomUUID();
+  const accountToken = randomUUID();
   await company.refs.company.update({ accountToken });
   billing.setOutcome(outcome);
   await billing.purchasePro({ accountToken });
@@ -42,7 +43,7 @@ test("usage is shown against each Free limit, with an invite counted as a member
 
   const app = await renderPlan(company);
 
-  for (const name of ["Departments: 1 of 1", "Team members: 2 of 2", "Displays: 0 of 1"]) {
+  for (const name of ["Departments: 1 of 1", "Members: 2 of 2", "Displays: 0 of 1"]) {
     expect(await app.findByRole("progressbar", { name })).toBeOnTheScreen();
   }
 });
@@ -80,6 +81,23 @@ test("a declined payment is explained and grants nothing", async () => {
 
   expect(await app.findByText(/The payment didn't go through/)).toBeOnTheScreen();
   await expectFreePlan(app, company);
+});
+
+test("a connection lost after the payment leads to Restore purchase, not to a second payment", async () => {
+  const billing = createFakeBilling();
+  const fetchSpy = jest.spyOn(globalThis, "fetch");
+  async function purchasePro(parameters) {
+    fetchSpy.mockRejectedValue(new TypeError("Network request failed"));
+    return billing.purchasePro(parameters);
+  }
+  const app = await renderPlan(await createFreeCompany(), { ...billing, purchasePro });
+
+  await app.pressButton(BUY_LABEL);
+  await app.findByText(/You have paid, but the connection dropped/);
+  fetchSpy.mockRestore();
+  await app.pressButton("Restore purchase");
+
+  expect(await app.findByText("Callboard Pro")).toBeOnTheScreen();
 });
 
 test("nobody is asked to pay in a store that the server cannot verify", async () => {

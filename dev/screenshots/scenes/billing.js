@@ -43,6 +43,15 @@ export const scenes = {
     await capture(page, "pro");
   },
 
+  async purchasesUnavailable({ createCompany, openDevice, capture }) {
+    const page = await openDevice({ user: (await createCompany({ plan: "free", hasActivity: false })).admin });
+    await page.getByRole("tab", { name: "Manage" }).click();
+    await page.evaluate(() => Object.assign(globalThis.preview.platform.billing, { getProduct: async () => null }));
+    await page.getByRole("button", { name: /^Plan/ }).click();
+    await page.getByText("Compare plans").waitFor();
+    await capture(page);
+  },
+
   async expiredPlan({ createCompany, openDevice, capture }) {
     const company = await createCompany({ hasActivity: false });
     await company.refs.company.update({ planExpiresAt: new Date(Date.now() - 60_000) });

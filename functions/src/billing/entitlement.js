@@ -36,22 +36,20 @@ function getGrantExpiry({ plan, planExpiresAt, verifiedExpiresAt, grantExpiresAt
 }
 
 /**
- * The company fields that make Pro last as long as the longest of `purchases` and the operator's grant, or null if
- * nothing changes. When none of them is running, a running plan expires at `nowMs`.
+ * The company fields that make Pro last as long as the longest of `purchases` and the operator's grant.
+ * When none of them is running, a running plan expires at `nowMs`.
  */
-export function getPlanUpdate(company, purchases, nowMs) {
+export function getPlanFields(company, purchases, nowMs) {
   const grantExpiresAt = getGrantExpiry(company);
-  if (grantExpiresAt === Infinity) return null;
+  if (grantExpiresAt === Infinity) return { plan: "pro" };
 
-  const isPro = company.plan === "pro";
   const expiries = [
     grantExpiresAt,
-    isPro ? Math.min(company.planExpiresAt, nowMs) : null,
+    company.plan === "pro" ? Math.min(company.planExpiresAt, nowMs) : null,
     ...purchases.map(({ entitlementExpiresAt }) => entitlementExpiresAt),
   ].filter((expiry) => expiry !== null);
-  if (expiries.length === 0) return null;
+  if (expiries.length === 0) return { plan: "free" };
 
   const planExpiresAt = Math.max(...expiries);
-  if (isPro && planExpiresAt === company.planExpiresAt) return null;
   return { plan: "pro", planExpiresAt, verifiedExpiresAt: planExpiresAt, grantExpiresAt };
 }

@@ -3,7 +3,7 @@ import * as logger from "firebase-functions/logger";
 import { parseQuerySnapshot, parseSnapshot } from "../../../domain/documents.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { getCompanyRefs, serializeFields } from "../core/documents.js";
-import { getEntitlementExpiry, getNextCheckAt, getPlanUpdate } from "./entitlement.js";
+import { getEntitlementExpiry, getNextCheckAt, getPlanFields } from "./entitlement.js";
 import { getReceiptVerifier } from "./receiptVerifiers.js";
 
 // Google Play can report a superseded token as valid. This record has no company and is never due.
@@ -14,9 +14,9 @@ function getPurchaseRef(db, store, purchaseToken) {
   return db.collection("purchases").doc(`${store}-${createHash("sha256").update(purchaseToken).digest("hex")}`);
 }
 
-async function findCompanyIdByAccountToken(db, transaction, accountToken) {
+async function findCompanyIdByAccountToken(db, accountToken) {
   if (!accountToken) return null;
-  const { docs } = await transaction.get(db.collection("companies").where("accountToken", "==", accountToken).limit(1));
+  const { docs } = await db.collection("companies").where("accountToken", "==", accountToken).limit(1).get();
   return docs[0]?.id ?? null;
 }
 
@@ -27,8 +27,9 @@ async function readCompanies(db, transaction, companyIds) {
   return snapshots.map(parseSnapshot).filter(Boolean);
 }
 
-async function readCompanyPurchases(db, transaction, companyId) {
-  return parseQuerySnapshot(await transaction.get(db.collection("purchases").where("companyId", "==", companyId)));
+// Needs no lock of its own: every change to a company's entitlements locks and writes the company document.
+async function readCompanyPurchases(db, companyId) {
+  return parseQuerySnapshot(await db.collection("purchases").where("companyId", "==", companyId).get());
 }
 
 /**
@@ -46,7 +47,7 @@ async function recordSubscription({ db }, transaction, { store, subscription, ch
   const replaced = replacedRef && parseSnapshot(await transaction.get(replacedRef));
   if (recorded?.isReplaced) throw new DomainError("PURCHASE_ENDED", `${purchaseRef.path} was replaced`);
 
-  const buyerId = await findCompanyIdByAccountToken(db, transaction, accountToken);
+  const buyerId = await findCompanyIdByAccountToken(db, accountToken);
   const companyIds = [buyerId, recorded?.companyId, replaced?.companyId, claimantId];
   const companies = await readCompanies(db, transaction, companyIds);
   const ownerId = companies[0]?.id;
@@ -66,12 +67,12 @@ async function recordSubscription({ db }, transaction, { store, subscription, ch
   };
   // A replacement that is still unpaid can be abandoned, which leaves the earlier subscription running.
   const retiredRef = status === "active" ? replacedRef : null;
-  const purchaseLists = await Promise.all(companies.map(({ id }) => readCompanyPurchases(db, transaction, id)));
+  const purchaseLists = await Promise.all(companies.map(({ id }) => readCompanyPurchases(db, id)));
 
   companies.forEach((company, index) => {
     const purchases = purchaseLists[index].filter(({ id }) => id !== purchaseRef.id && id !== retiredRef?.id);
-    const planUpdate = getPlanUpdate(company, company.id === ownerId ? [...purchases, purchase] : purchases, checkedAt);
-    if (planUpdate) transaction.update(getCompanyRefs(db, company.id).company, serializeFields(planUpdate));
+    const planFields = getPlanFields(company, company.id === ownerId ? [...purchases, purchase] : purchases, checkedAt);
+    transaction.update(getCompanyRefs(db, company.id).company, serializeFields(planFields));
   });
   if (retiredRef) transaction.set(retiredRef, REPLACED_PURCHASE);
   if (ownerId && status !== "ended") transaction.set(purchaseRef, serializeFields(purchase));

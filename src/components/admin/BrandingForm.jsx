@@ -49,6 +49,7 @@ export default function BrandingForm() {
         isLoading={form.isSubmitting}
         isDisabled={!isOnline}
         onPress={form.submit}
+        style={styles.saveButton}
       />
     </>
   );
@@ -68,7 +69,7 @@ export default function BrandingForm() {
                 name="primaryColor"
                 component={ColorField}
                 label="Primary color"
-                hint="The background. Light colors are darkened to keep text readable."
+                hint="The background, darkened to keep text readable."
                 swatches={brandSwatches.primary}
               />
               <FormField

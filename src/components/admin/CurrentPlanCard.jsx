@@ -37,7 +37,7 @@ export default function CurrentPlanCard() {
         <Notice
           tone="readOnly"
           title={`Pro ended on ${expiryDate}`}
-          message="Nothing was deleted. Whatever is over the Free limits is read-only, and it all comes back when you renew."
+          message="Nothing was deleted. Whatever is over the Free limits is read-only until you renew. To choose what keeps working, reorder departments, disable members or unpair displays."
         />
       )}
     </Card>

@@ -10,7 +10,7 @@ import Text from "../Text";
 // Keyed by limit name. A boolean says whether the plan includes the feature.
 const FEATURES = {
   departments: { label: "Departments", free: FREE_PLAN_LIMITS.departments, pro: "No limit" },
-  members: { label: "Team members", free: FREE_PLAN_LIMITS.members, pro: "No limit" },
+  members: { label: "Members", free: FREE_PLAN_LIMITS.members, pro: "No limit" },
   displays: { label: "Displays", free: FREE_PLAN_LIMITS.displays, pro: "No limit" },
   reportDays: { label: "Report history", free: `${FREE_PLAN_LIMITS.reportDays} days`, pro: "All" },
   export: { label: "CSV export", free: false, pro: true },

@@ -8,7 +8,7 @@ import ProgressBar from "../ProgressBar";
 import Stat from "../Stat";
 import Text from "../Text";
 
-const RESOURCE_LABELS = { departments: "Departments", members: "Team members", displays: "Displays" };
+const RESOURCE_LABELS = { departments: "Departments", members: "Members", displays: "Displays" };
 
 function UsageMeter({ label, count, maximum }) {
   const isOverLimit = count > maximum;

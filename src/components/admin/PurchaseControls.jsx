@@ -28,7 +28,7 @@ export default function PurchaseControls({ purchase: { product, errorMessage, bu
       )}
       <View style={styles.row}>
         <Text variant="caption" tone="muted" style={styles.terms}>
-          Renews until you cancel in the store.
+          Subscriptions renew until cancelled.
         </Text>
         <Button
           variant="text"

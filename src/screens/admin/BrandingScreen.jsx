@@ -33,13 +33,16 @@ export default function BrandingScreen({ navigation }) {
         <Notice tone="readOnly" title="Pro has ended" message="Your branding is kept, and comes back when you renew." />
       )}
       <Card>
-        <DisplayPreview brand={{ ...brand, colors: EXAMPLE_COLORS }} />
         <Text variant="heading" role="heading">
           Make Callboard your own
         </Text>
         <Text tone="secondary">
           With Pro, your logo and colors appear on every display and in the app, and each ticket carries your logo,
           header and footer.
+        </Text>
+        <DisplayPreview brand={{ ...brand, colors: EXAMPLE_COLORS }} />
+        <Text variant="caption" tone="muted" isCentered>
+          A display in example colors
         </Text>
       </Card>
     </Screen>
