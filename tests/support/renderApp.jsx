@@ -1,22 +1,33 @@
 import { randomUUID } from "node:crypto";
-import { act, fireEvent, render, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { connectAuthEmulator, getReactNativePersistence, signInWithCustomToken } from "firebase/auth";
 import { connectFirestoreEmulator, terminate } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
+import { View } from "react-native";
 import App from "../../App";
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "../../dev/settings.js";
 import { createFirebase } from "../../src/lib/firebase";
 import { createTestPlatform } from "./platform/createTestPlatform";
 import { createTestServer } from "./server.js";
 
+// fireEvent reaches only the latest render, so all devices of a test share one tree.
+const elementsByAppName = new Map();
 const runningApps = new Set();
+
+function renderDevices() {
+  const tree = <View>{[...elementsByAppName.values()]}</View>;
+  if (!screen.isDetached) screen.rerender(tree);
+  else if (elementsByAppName.size > 0) render(tree);
+}
 
 // Listeners update the app whenever the emulators answer, which no act() scope can enclose.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-afterEach(() => Promise.all([...runningApps].map((app) => app.stopApp())));
+afterEach(async () => {
+  for (const app of runningApps) await app.stopApp();
+});
 
 /** A Firebase client of the emulators. The same `appName` and `storage` restore its sign-in. */
 export function createEmulatorFirebase({ appName = randomUUID(), storage, ports = PORTS }) {
@@ -35,7 +46,14 @@ export function createEmulatorFirebase({ appName = randomUUID(), storage, ports 
 async function startApp({ platform, appName, ports, customToken }) {
   const firebase = createEmulatorFirebase({ appName, ports, storage: platform.storage });
   if (customToken) await signInWithCustomToken(firebase.auth, customToken);
-  const view = render(<App firebase={firebase} platform={platform} />);
+  elementsByAppName.set(
+    appName,
+    <View key={appName} testID={appName}>
+      <App firebase={firebase} platform={platform} />
+    </View>,
+  );
+  renderDevices();
+  const view = within(screen.getByTestId(appName));
 
   async function pressElement(role, name) {
     fireEvent.press(await view.findByRole(role, { name, disabled: false }));
@@ -53,7 +71,8 @@ async function startApp({ platform, appName, ports, customToken }) {
     waitUntilGone: (text) => waitFor(() => expect(view.queryByText(text)).toBeNull()),
     async stopApp() {
       runningApps.delete(app);
-      await act(async () => view.unmount());
+      elementsByAppName.delete(appName);
+      renderDevices();
       await terminate(firebase.db);
       await firebase.dispose();
     },
