@@ -101,7 +101,7 @@ test("a long list is searched by name, ignoring case and accents", async () => {
   }
   const app = await renderManageRow(company.admin, "Staff");
 
-  await app.typeText("Search staff", "NUNEZ");
+  await app.typeText("Search by name or email", "NUNEZ");
 
   await waitFor(() => expect(app.getByRole("button", { name: "Active" })).toHaveTextContent(/José Núñez/));
 });

@@ -35,7 +35,7 @@ export const scenes = {
     await page.getByText("On the Free plan").waitFor();
     await capture(page, "read-only");
 
-    await page.getByLabel("Search staff").fill("zzz");
+    await page.getByLabel("Search by name or email").fill("zzz");
     await capture(page, "no-match");
   },
 

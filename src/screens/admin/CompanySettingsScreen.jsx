@@ -4,6 +4,7 @@ import { updateCompanySchema } from "../../../domain/schemas/company";
 import CompanyDeletion from "../../components/admin/CompanyDeletion";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
+import CompanyNameField from "../../components/CompanyNameField";
 import FormError from "../../components/FormError";
 import FormField from "../../components/FormField";
 import Notice from "../../components/Notice";
@@ -52,15 +53,7 @@ export default function CompanySettingsScreen({ navigation }) {
         />
       ) : (
         <Card>
-          <FormField
-            form={form}
-            name="name"
-            label="Company name"
-            icon="business-outline"
-            hint="Customers see it on the display."
-            autoComplete="organization"
-            autoCapitalize="words"
-          />
+          <FormField form={form} name="name" component={CompanyNameField} />
           <FormField form={form} name="timeZone" component={TimeZoneField} />
           <FormField form={form} name="resetHour" component={ResetHourField} />
           {hasScheduleChange && (

@@ -8,7 +8,7 @@ import DataState from "../../components/DataState";
 import EmptyState from "../../components/EmptyState";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
-import TextField from "../../components/TextField";
+import SearchField from "../../components/SearchField";
 import VirtualizedListCard from "../../components/VirtualizedListCard";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useDepartments } from "../../hooks/useDepartments";
@@ -69,19 +69,7 @@ export default function StaffScreen({ navigation }) {
           onAction={openPlan}
         />
       )}
-      {isSearchable && (
-        <TextField
-          label="Search staff"
-          isLabelHidden
-          placeholder="Search by name or email"
-          icon="search"
-          value={query}
-          onChange={setQuery}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-        />
-      )}
+      {isSearchable && <SearchField label="Search by name or email" value={query} onChange={setQuery} />}
     </>
   );
 
