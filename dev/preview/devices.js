@@ -17,10 +17,14 @@ const LOAD_TIMEOUT_MS = 300_000;
 // An action may wait for a cold start of a callable.
 const ACTION_TIMEOUT_MS = 30_000;
 
-export function launchBrowser() {
+export function launchBrowser(extraFlags = []) {
   // runCommand handles the signals, and Playwright ends the browser when the process exits.
   const signalOptions = { handleSIGHUP: false, handleSIGINT: false, handleSIGTERM: false };
-  return chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS, ...signalOptions });
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [...CHROMIUM_FLAGS, ...extraFlags],
+    ...signalOptions,
+  });
 }
 
 async function loadPreview(page) {
