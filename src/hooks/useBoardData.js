@@ -11,12 +11,9 @@ function buildQueue(department, waitingTokens, allQueueStats) {
   return { id: department.id, name: department.name, isActive: department.active, labels, waitEstimate };
 }
 
-/**
- * What this display shows: `calls`, newest first, and `queues`, one per department. `callsResult` is the unfiltered
- * query result. No query names the business date, so a reset needs no new listener and cannot miss a call.
- */
-export function useBoardData() {
-  const { company, display } = useSession();
+/** The listeners of this display. None names the business date, so a reset replaces none and cannot miss a call. */
+export function useBoardQueries() {
+  const { display } = useSession();
   const idFilter = ["__name__", "in", display.departmentIds];
   const departmentFilter = ["departmentId", "in", display.departmentIds];
 
@@ -31,6 +28,13 @@ export function useBoardData() {
     orderBy: [["lastCalledAt", "desc"]],
     limit: RECENT_CALL_COUNT,
   });
+  return { departmentsResult, statsResult, waitingResult, callsResult };
+}
+
+/** What this display shows: `calls`, newest first, and `queues`, one per department. `callsResult` is unfiltered. */
+export function useBoardData() {
+  const { company } = useSession();
+  const { departmentsResult, statsResult, waitingResult, callsResult } = useBoardQueries();
 
   const queues = useMemo(() => {
     const waitingTokens = waitingResult.documents.filter(({ businessDate }) => businessDate >= company.businessDate);

@@ -19,8 +19,9 @@ async function readEditableDisplay({ transaction, refs, company, nowMs }, displa
   return display;
 }
 
-async function readOtherDisplays(transaction, refs, excludedDisplayId) {
-  return parseQuerySnapshot(await transaction.get(refs.displays)).filter(({ id }) => id !== excludedDisplayId);
+// Each addition and removal writes the company, so the lock on that document keeps this list unchanged.
+async function readOtherDisplays(refs, excludedDisplayId) {
+  return parseQuerySnapshot(await refs.displays.get()).filter(({ id }) => id !== excludedDisplayId);
 }
 
 function writeFreePlanScope(transaction, refs, displays) {
@@ -38,7 +39,7 @@ export async function addDisplay(context, { companyId, pairingCode, replacesDisp
     const { transaction, refs, company, member, nowMs } = change;
     assertCoveredByPlan(company, "members", member.id, nowMs);
     const replacedDisplay = replacesDisplayId ? await readEditableDisplay(change, replacesDisplayId) : null;
-    const otherDisplays = await readOtherDisplays(transaction, refs, replacesDisplayId);
+    const otherDisplays = await readOtherDisplays(refs, replacesDisplayId);
     if (!replacedDisplay) assertWithinPlanLimit(company, "displays", otherDisplays.length + 1, nowMs);
     assertWithinSizeLimit("displaysPerCompany", otherDisplays.length + 1);
     await assertDisplayDepartments(transaction, refs, settings.departmentIds);
@@ -84,7 +85,7 @@ export async function unpairDisplay(context, { companyId, displayId }) {
   await runAdminTransaction(context, companyId, async ({ transaction, refs }) => {
     const displayRef = refs.displays.doc(displayId);
     parseRequiredSnapshot(await transaction.get(displayRef));
-    writeFreePlanScope(transaction, refs, await readOtherDisplays(transaction, refs, displayId));
+    writeFreePlanScope(transaction, refs, await readOtherDisplays(refs, displayId));
     transaction.delete(displayRef);
   });
   await deleteAccountIfExists(context.auth, displayId);

@@ -1,6 +1,6 @@
 import { randomBytes, randomInt } from "node:crypto";
 import { PAIRING_CODE_ALPHABET, PAIRING_CODE_LENGTH, PAIRING_CODE_LIFETIME_MS } from "../../../domain/displays.js";
-import { parseQuerySnapshot, parseSnapshot } from "../../../domain/documents.js";
+import { parseSnapshot } from "../../../domain/documents.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { getCompanyRefs, serializeFields } from "../core/documents.js";
 import { getHashedId } from "../core/hashedId.js";
@@ -18,49 +18,45 @@ function generatePairingCode() {
   return Array.from({ length: PAIRING_CODE_LENGTH }, pickCharacter).join("");
 }
 
-async function findPairingRequest(db, transaction, pairingCode) {
-  const querySnapshot = await transaction.get(getPairingRequests(db).where("pairingCode", "==", pairingCode).limit(1));
-  return parseQuerySnapshot(querySnapshot)[0];
+// Outside any transaction, where a query would contend with the pairings of every other company.
+async function findPairingRequestRef(db, pairingCode) {
+  const { docs } = await getPairingRequests(db).where("pairingCode", "==", pairingCode).limit(1).get();
+  return docs[0]?.ref;
 }
 
 export async function createPairingCode(context) {
   await consumeRateLimit(context, "createPairingCode", context.ipAddress);
-  const { db } = context;
-  const requestRef = getPairingRequests(db).doc();
+  let pairingCode;
+  do pairingCode = generatePairingCode();
+  while (await findPairingRequestRef(context.db, pairingCode));
+
+  const nowMs = context.getCurrentTime();
+  const codeExpiresAt = nowMs + PAIRING_CODE_LIFETIME_MS;
   const pairingSecret = randomBytes(32).toString("base64url");
-
-  return db.runTransaction(async (transaction) => {
-    let pairingCode;
-    do pairingCode = generatePairingCode();
-    while (await findPairingRequest(db, transaction, pairingCode));
-
-    const nowMs = context.getCurrentTime();
-    const codeExpiresAt = nowMs + PAIRING_CODE_LIFETIME_MS;
-    const request = {
-      pairingCode,
-      // The secret has 256 random bits, so a fast unsalted hash is sufficient.
-      secretHash: getHashedId(pairingSecret),
-      codeExpiresAt,
-      expiresAt: nowMs + PAIRING_REQUEST_LIFETIME_MS,
-      companyId: null,
-      displayId: null,
-    };
-    transaction.create(requestRef, serializeFields(request));
-    return { pairingId: requestRef.id, pairingSecret, pairingCode, codeExpiresAt };
-  });
+  const request = {
+    pairingCode,
+    // The secret has 256 random bits, so a fast unsalted hash is sufficient.
+    secretHash: getHashedId(pairingSecret),
+    codeExpiresAt,
+    expiresAt: nowMs + PAIRING_REQUEST_LIFETIME_MS,
+    companyId: null,
+    displayId: null,
+  };
+  const { id: pairingId } = await getPairingRequests(context.db).add(serializeFields(request));
+  return { pairingId, pairingSecret, pairingCode, codeExpiresAt };
 }
 
 /** Reads and checks the request of `pairingCode`, and returns a function that assigns a display to it. */
 export async function preparePairingCodeUse(db, transaction, pairingCode, nowMs) {
-  const request = await findPairingRequest(db, transaction, pairingCode);
+  const requestRef = await findPairingRequestRef(db, pairingCode);
+  const request = requestRef && parseSnapshot(await transaction.get(requestRef));
   const details = { field: "pairingCode" };
   if (!request) throw new DomainError("PAIRING_CODE_UNKNOWN", "no pairing request has this pairingCode", details);
   if (request.displayId) throw new DomainError("PAIRING_CODE_USED", "pairingCode already has a displayId", details);
   if (request.codeExpiresAt <= nowMs) {
     throw new DomainError("PAIRING_CODE_EXPIRED", `codeExpiresAt ${request.codeExpiresAt} has passed`, details);
   }
-  return ({ companyId, displayId }) =>
-    transaction.update(getPairingRequests(db).doc(request.id), { companyId, displayId });
+  return ({ companyId, displayId }) => transaction.update(requestRef, { companyId, displayId });
 }
 
 /** Changes nothing, so the display can poll it. PAIRING_ENDED tells the display to create a new code. */

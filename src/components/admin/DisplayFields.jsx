@@ -35,6 +35,9 @@ export default function DisplayFields({ form, isDisabled }) {
           name="message"
           label="Message line"
           placeholder="Open until 18:00 on weekdays"
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
           hint="Optional. Shown along the bottom of the screen."
         />
         <FormField

@@ -7,12 +7,13 @@ import IconButton from "../IconButton";
 import ListRow from "../ListRow";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const MAX_NAMED_DEPARTMENT_COUNT = 3;
+const MAX_NAME_LIST_LENGTH = 40;
 
 function formatDepartments({ departmentIds }, departments) {
   const names = departments.filter(({ id }) => departmentIds.includes(id)).map(({ name }) => name);
   if (names.length === 0) return "No departments";
-  return names.length > MAX_NAMED_DEPARTMENT_COUNT ? formatCount(names.length, "department") : names.join(", ");
+  const nameList = names.join(", ");
+  return nameList.length > MAX_NAME_LIST_LENGTH ? formatCount(names.length, "department") : nameList;
 }
 
 function getStatusBadge(display, nowMs, timeZone) {

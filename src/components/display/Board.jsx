@@ -26,7 +26,7 @@ function MessageLine({ message }) {
 }
 
 function Welcome() {
-  return <BoardNotice icon="ticket" title="Welcome" message="Your number will appear here when it's your turn." />;
+  return <BoardNotice icon="ticket" title="Welcome" message={"Your number will appear here\nwhen it's your turn."} />;
 }
 
 /**

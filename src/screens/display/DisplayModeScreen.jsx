@@ -7,6 +7,7 @@ import ExitCorners from "../../components/display/ExitCorners";
 import ExitPrompt from "../../components/display/ExitPrompt";
 import Text from "../../components/Text";
 import { useBackButton } from "../../hooks/useBackButton";
+import { useBoardQueries } from "../../hooks/useBoardData";
 import { useDisplayHeartbeat } from "../../hooks/useDisplayHeartbeat";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useTimeout } from "../../hooks/useTimeout";
@@ -27,6 +28,12 @@ function RestartNotice({ resetErrorBoundary }) {
   );
 }
 
+// Mounted outside the error boundary, so that the view restarts from current data and not from what caused the error.
+function BoardListeners() {
+  useBoardQueries();
+  return null;
+}
+
 export default function DisplayModeScreen() {
   const { KeepAwake, FullScreenLandscape } = useRuntime().platform.screen;
   const [isExitPromptOpen, setIsExitPromptOpen] = useState(false);
@@ -38,6 +45,7 @@ export default function DisplayModeScreen() {
     <>
       <KeepAwake />
       <FullScreenLandscape />
+      <BoardListeners />
       <ErrorBoundary FallbackComponent={RestartNotice}>
         <DisplayView />
       </ErrorBoundary>

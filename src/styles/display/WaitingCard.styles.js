@@ -4,6 +4,7 @@ import { boardSizes, waitingSizes } from "./boardMetrics";
 export function createStyles({ scale, colors }) {
   return StyleSheet.create({
     card: {
+      flexGrow: 1,
       gap: boardSizes.cellGap * scale,
       paddingHorizontal: waitingSizes.cardPadding.horizontal * scale,
       paddingVertical: waitingSizes.cardPadding.vertical * scale,
