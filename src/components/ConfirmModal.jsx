@@ -1,15 +1,11 @@
 import { useState } from "react";
-import { normalizeText } from "../../domain/schemas/fields";
+import { matchesCompanyName } from "../../domain/schemas/company";
 import { useAction } from "../hooks/useAction";
 import Button from "./Button";
 import Notice from "./Notice";
 import Sheet from "./Sheet";
 import Text from "./Text";
 import TextField from "./TextField";
-
-function isSameText(firstText, secondText) {
-  return normalizeText(firstText).toLowerCase() === normalizeText(secondText).toLowerCase();
-}
 
 function ConfirmSheet({
   onClose,
@@ -18,7 +14,7 @@ function ConfirmSheet({
   confirmLabel,
   cancelLabel = "Cancel",
   isDestructive = true,
-  confirmationText = "",
+  confirmationText,
   onConfirm,
 }) {
   const [typedText, setTypedText] = useState("");
@@ -38,7 +34,7 @@ function ConfirmSheet({
         variant={isDestructive ? "danger" : "primary"}
         label={confirmLabel}
         isLoading={isPending}
-        isDisabled={!isSameText(typedText, confirmationText)}
+        isDisabled={Boolean(confirmationText) && !matchesCompanyName(typedText, confirmationText)}
         onPress={confirm}
       />
       <Button variant="secondary" label={cancelLabel} isDisabled={isPending} onPress={onClose} />
@@ -66,7 +62,7 @@ function ConfirmSheet({
 
 /**
  * Awaits `onConfirm`, then calls `onClose`; if it throws, the modal stays open with the error. With
- * `confirmationText`, the user must type that text first.
+ * `confirmationText`, the company's name, the user must type that name first.
  */
 export default function ConfirmModal({ isVisible, ...sheetProps }) {
   return isVisible ? <ConfirmSheet {...sheetProps} /> : null;

@@ -29,14 +29,10 @@ export default function ListRow({
   const pressProps = onPress && { onPress, disabled: isDisabled };
   return (
     <View style={styles.row}>
-      <Content
-        style={[styles.content, isCompact && styles.compact, isDisabled && styles.disabled]}
-        {...pressProps}
-        {...accessibilityProps}
-      >
-        {leading}
+      <Content style={[styles.content, isCompact && styles.compact]} {...pressProps} {...accessibilityProps}>
+        {leading && <View style={isDisabled && styles.disabled}>{leading}</View>}
         <View style={styles.text}>
-          <Text variant="subheading" tone={titleTone}>
+          <Text variant="subheading" tone={isDisabled ? "muted" : titleTone}>
             {title}
           </Text>
           {Boolean(subtitle) && (
@@ -46,7 +42,7 @@ export default function ListRow({
           )}
           {children}
         </View>
-        {trailing && <View>{trailing}</View>}
+        {trailing && <View style={isDisabled && styles.disabled}>{trailing}</View>}
         {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}
       </Content>
       {action && <View style={styles.action}>{action}</View>}

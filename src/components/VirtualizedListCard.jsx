@@ -2,15 +2,7 @@ import { FlatList, View } from "react-native";
 import { styles } from "../styles/ListCard.styles";
 
 /** A FlatList that looks like a ListCard. `header`, `footer` and `emptyState` are elements that scroll with it. */
-export default function VirtualizedListCard({
-  data,
-  renderItem,
-  header,
-  footer,
-  emptyState,
-  isInset = true,
-  ...listProps
-}) {
+export default function VirtualizedListCard({ data, renderItem, header, footer, emptyState, ...listProps }) {
   function renderRow({ item, index }) {
     return (
       <View style={[styles.sides, index === 0 && styles.top, index === data.length - 1 && styles.bottom]}>
@@ -28,7 +20,7 @@ export default function VirtualizedListCard({
       ListFooterComponent={footer || null}
       ListFooterComponentStyle={styles.listFooter}
       ListEmptyComponent={emptyState}
-      contentContainerStyle={[styles.listContent, isInset && styles.listInset]}
+      contentContainerStyle={styles.listContent}
       keyboardShouldPersistTaps="handled"
       {...listProps}
     />

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     padding: 14,
     borderRadius: radii.lg,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.ink,
     boxShadow: `0 6px 20px -6px ${colors.backdrop}`,
   },
   message: { flex: 1, fontWeight: "600" },

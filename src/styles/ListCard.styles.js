@@ -12,8 +12,7 @@ export const styles = StyleSheet.create({
   top: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   bottom: { borderBottomWidth: 1, borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   divider: { borderTopWidth: 1, borderTopColor: colors.divider },
-  listContent: { flexGrow: 1 },
-  listInset: { padding: spacing.lg },
+  listContent: { flexGrow: 1, padding: spacing.lg },
   listHeader: { gap: spacing.md, marginBottom: spacing.md },
   listFooter: { gap: spacing.md, marginTop: spacing.md },
 });

@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   compact: { paddingVertical: spacing.sm },
+  // Not applied to the text, because the subtitle of a disabled row says why.
   disabled: { opacity: 0.45 },
   text: { flex: 1, gap: spacing.xxs },
   action: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },

@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    minHeight: 76,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

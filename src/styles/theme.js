@@ -38,6 +38,7 @@ export const sizes = {
   touchTarget: 48,
   control: 52,
   tile: 44,
+  header: 76,
   sheetWidth: 480,
   readableWidth: 640,
   wideWidth: 1120,

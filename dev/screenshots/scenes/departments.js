@@ -41,7 +41,7 @@ export const scenes = {
   async edit({ createCompany, openDevice, capture }) {
     const company = await createCompany({ departmentCount: 1, hasActivity: false });
     const page = await openDepartments(openDevice, company);
-    await page.getByText(company.departments[0].name, { exact: true }).click();
+    await page.getByRole("button", { name: "starts at" }).click();
     await capture(page);
 
     await page.getByRole("switch", { name: "Priority tokens" }).click();

@@ -1,19 +1,17 @@
 import { canServeDepartment } from "../../../domain/members";
+import SignOutButton from "../../components/account/SignOutButton";
 import Avatar from "../../components/Avatar";
-import Button from "../../components/Button";
 import ListCard from "../../components/ListCard";
 import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
 import AccountRow from "../../components/staff/AccountRow";
 import PrintersRow from "../../components/staff/PrintersRow";
-import { useAction } from "../../hooks/useAction";
 import { useDepartments } from "../../hooks/useDepartments";
-import { useSession, useSignOut } from "../../hooks/useSession";
+import { useSession } from "../../hooks/useSession";
 
 export default function SettingsScreen() {
   const { company, member } = useSession();
   const { departments } = useDepartments();
-  const { run: signOut, isPending: isSigningOut } = useAction(useSignOut());
   const departmentNames = departments.filter(({ id }) => canServeDepartment(member, id)).map(({ name }) => name);
 
   return (
@@ -29,7 +27,7 @@ export default function SettingsScreen() {
         <PrintersRow />
         <AccountRow />
       </ListCard>
-      <Button variant="secondary" icon="log-out-outline" label="Sign out" isLoading={isSigningOut} onPress={signOut} />
+      <SignOutButton />
     </Screen>
   );
 }
