@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { canServeDepartment } from "../../domain/members";
 import { useCounters } from "./useCounters";
 import { useDepartments } from "./useDepartments";
@@ -25,13 +26,17 @@ export function useCounterSelection() {
     }))
     .filter(({ counters }) => counters.length > 0);
   const counters = groups.flatMap((group) => group.counters);
-  const counter =
-    counters.find(({ staffUserId }) => staffUserId === member.id) ??
-    counters.find(({ id }) => id === settings.lastCounterId);
+  const ownCounter = counters.find(({ staffUserId }) => staffUserId === member.id);
+  const counter = ownCounter ?? counters.find(({ id }) => id === settings.lastCounterId);
 
-  async function claimCounter({ id, departmentId }, { forceTakeover = false } = {}) {
-    await api.queue.claimCounter({ counterId: id, forceTakeover });
-    await updateSettings({ lastCounterId: id, lastDepartmentId: departmentId });
+  // Follows the claim, which may also have been made on the member's other device.
+  const { id: lastCounterId, departmentId: lastDepartmentId } = ownCounter ?? {};
+  useEffect(() => {
+    if (lastCounterId) updateSettings({ lastCounterId, lastDepartmentId });
+  }, [lastCounterId, lastDepartmentId, updateSettings]);
+
+  function claimCounter({ id }, { forceTakeover = false } = {}) {
+    return api.queue.claimCounter({ counterId: id, forceTakeover });
   }
 
   return {

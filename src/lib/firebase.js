@@ -1,13 +1,14 @@
 import { deleteApp, initializeApp } from "firebase/app";
 import { initializeAuth, inMemoryPersistence } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 
 function initializeServices({ config, appName, authPersistence, configureServices }) {
   const app = initializeApp(config, appName);
   const services = {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    db: getFirestore(app),
+    // The default cache keeps up to 40 MB of documents that left their queries, which a TV would fill.
+    db: initializeFirestore(app, { localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }) }),
     functions: getFunctions(app),
   };
   configureServices?.(services);

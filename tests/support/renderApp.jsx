@@ -68,7 +68,7 @@ async function startApp({ platform, appName, ports, customToken }) {
     pressElement,
     openTab: (name) => pressElement("tab", name),
     typeText: async (label, text) => fireEvent.changeText(await view.findByLabelText(label), text),
-    waitUntilGone: (text) => waitFor(() => expect(view.queryByText(text)).toBeNull()),
+    waitUntilGone: (text) => waitFor(() => expect(view.queryByText(text)).not.toBeOnTheScreen()),
     async stopApp() {
       runningApps.delete(app);
       elementsByAppName.delete(appName);
