@@ -19,7 +19,7 @@ import { createRandom, simulateWalkInDay } from "./walkInDay.js";
 
 const OPENING_TIME = "08:00";
 // Monday to Sunday: the week starts busy, and Sunday is closed.
-const UTILIZATION_BY_WEEKDAY = [0.78, 0.68, 0.62, 0.65, 0.73, 0.5, 0];
+const UTILIZATION_BY_WEEKDAY = [0.72, 0.63, 0.58, 0.6, 0.68, 0.52, 0];
 // Long enough to keep the history small, since the Firestore emulator scans a whole collection for each query.
 const MEAN_SERVICE_SECS = [620, 480, 720];
 const CANCEL_PROBABILITY = 0.025;

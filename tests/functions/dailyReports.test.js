@@ -5,7 +5,7 @@ import { getRangeEndingAt, listDates } from "../../domain/reports/dateRange.js";
 import { addToken, createSummary } from "../../domain/reports/summary.js";
 import { encodeDailyReport, storeDailyReport } from "../../functions/src/reports/dailyReports.js";
 import { callNextToken, createTestCompany, issueTokens } from "../support/fixtures.js";
-import { countBilledReads } from "../support/queryReads.js";
+import { countOperations } from "../support/operationCounter.js";
 import { buildToken, seedTokens } from "../support/reportFixtures.js";
 import { createTestServer } from "../support/server.js";
 
@@ -27,9 +27,13 @@ function seedDates(company, dates) {
   );
 }
 
-async function countRepeatedReportReads({ admin }, range) {
-  await admin.client.getReport(range);
-  return countBilledReads(() => admin.client.getReport(range));
+async function countReportReads({ server, admin }, range) {
+  return (await countOperations(server.db, () => admin.client.getReport(range))).readCount;
+}
+
+async function countRepeatedReportReads(company, range) {
+  await company.admin.client.getReport(range);
+  return countReportReads(company, range);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -46,7 +50,7 @@ describe("reads", () => {
   test("the dates before a company's first token cost two reads in all, and store nothing", async () => {
     const company = await createCompany();
 
-    expect(await countBilledReads(() => company.admin.client.getReport(LONGEST_RANGE))).toBe(BASE_READ_COUNT + 2);
+    expect(await countReportReads(company, LONGEST_RANGE)).toBe(BASE_READ_COUNT + 2);
     expect(await company.refs.dailyReports.listDocuments()).toEqual([]);
   });
 

@@ -15,6 +15,7 @@ test.each([
   [0, "0 s"],
   [59.6, "1 min"],
   [552, "9 min 12 s"],
+  [1304, "22 min"],
   [3912, "1 h 5 min"],
 ])("formatDuration formats %s as %s", (durationSec, expectedText) => {
   expect(formatDuration(durationSec)).toBe(expectedText);

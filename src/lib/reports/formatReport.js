@@ -2,7 +2,8 @@ import moment from "moment-timezone";
 import { DATE_FORMAT } from "../../../domain/businessDate";
 import { formatMinutes } from "../format";
 
-export const NO_VALUE = "–";
+const NO_VALUE = "–";
+const WHOLE_MINUTES_FROM_SEC = 600;
 
 /** Formats a date in DATE_FORMAT with a moment `pattern`. */
 export function formatDay(date, pattern) {
@@ -19,13 +20,15 @@ export function formatRange({ startDate, endDate }, currentDate) {
   return `${formatDay(startDate, "D MMM")} – ${formatDay(endDate, `D MMM${yearPattern}`)}`;
 }
 
-/** "40 s", "9 min 12 s" or "1 h 5 min"; NO_VALUE for null. */
+/** "40 s", "9 min 12 s", "22 min" or "1 h 5 min"; NO_VALUE for null. */
 export function formatDuration(durationSec) {
   if (durationSec === null) return NO_VALUE;
   const secondCount = Math.round(durationSec);
   if (secondCount < 60) return `${secondCount} s`;
-  const minutesText = formatMinutes(secondCount * 1000);
-  return secondCount < 3600 && secondCount % 60 > 0 ? `${minutesText} ${secondCount % 60} s` : minutesText;
+  if (secondCount >= WHOLE_MINUTES_FROM_SEC || secondCount % 60 === 0) {
+    return formatMinutes(Math.round(secondCount / 60) * 60_000);
+  }
+  return `${Math.floor(secondCount / 60)} min ${secondCount % 60} s`;
 }
 
 /** "12,480" or "3.5". */

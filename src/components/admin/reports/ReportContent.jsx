@@ -11,21 +11,29 @@ import StaffTotalsCard from "./StaffTotalsCard";
 export default function ReportContent({ report }) {
   const { company } = useSession();
   const hours = listChartHours(report.issuedCountByHour, company.resetHour);
-  const hasSeveralDays = report.days.length > 1;
-  const hourlyChart = <HourlyCard hours={hours} issuedCountByHour={report.issuedCountByHour} />;
-
-  const figures = (
+  const metrics = <ReportMetrics report={report} currentDate={company.businessDate} />;
+  const totals = (
     <>
-      <ReportMetrics report={report} currentDate={company.businessDate} />
-      {hasSeveralDays && hourlyChart}
-    </>
-  );
-  const details = (
-    <>
-      {hasSeveralDays ? <DailyTrendCard days={report.days} /> : hourlyChart}
-      {hasSeveralDays && <HeatmapCard hours={hours} weekdays={report.weekdays} />}
+      <HourlyCard hours={hours} issuedCountByHour={report.issuedCountByHour} />
       {report.staff.length > 0 && <StaffTotalsCard staff={report.staff} />}
     </>
   );
-  return <Columns left={figures} right={details} />;
+  if (report.days.length === 1) return <Columns left={metrics} right={totals} />;
+
+  return (
+    <Columns
+      left={
+        <>
+          {metrics}
+          {totals}
+        </>
+      }
+      right={
+        <>
+          <DailyTrendCard days={report.days} />
+          <HeatmapCard hours={hours} weekdays={report.weekdays} />
+        </>
+      }
+    />
+  );
 }

@@ -13,7 +13,7 @@ const VISIBLE_STAFF_COUNT = 6;
 
 function StaffRow({ totals: { staffName, servedCount, noShowCount, averageServiceSec }, maxServedCount }) {
   const name = staffName ?? "Other staff";
-  const serviceText = averageServiceSec === null ? "" : `${formatDuration(averageServiceSec)} average service · `;
+  const serviceText = averageServiceSec === null ? "" : `${formatDuration(averageServiceSec)} each · `;
   const detailText = serviceText + formatCount(noShowCount, "no-show");
   return (
     <View accessible aria-label={`${name}: ${servedCount} served, ${detailText}`} style={styles.row}>
