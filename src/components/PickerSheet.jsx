@@ -6,8 +6,8 @@ import { colors } from "../styles/theme";
 import EmptyState from "./EmptyState";
 import Icon from "./Icon";
 import ListRow from "./ListRow";
+import SearchField from "./SearchField";
 import Sheet from "./Sheet";
-import TextField from "./TextField";
 
 function OptionList({ options, value, searchLabel, onSelect }) {
   const [query, setQuery] = useState("");
@@ -30,19 +30,7 @@ function OptionList({ options, value, searchLabel, onSelect }) {
 
   return (
     <>
-      {searchLabel && (
-        <TextField
-          label={searchLabel}
-          isLabelHidden
-          placeholder={searchLabel}
-          icon="search"
-          value={query}
-          onChange={setQuery}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-        />
-      )}
+      {searchLabel && <SearchField label={searchLabel} value={query} onChange={setQuery} />}
       <FlatList
         data={searchOptions(options, query)}
         keyExtractor={(option) => String(option.value)}

@@ -12,7 +12,6 @@ export const styles = StyleSheet.create({
     padding: 14,
     borderRadius: radii.lg,
     backgroundColor: colors.ink,
-    boxShadow: `0 6px 20px -6px ${colors.backdrop}`,
   },
   message: { flex: 1, fontWeight: "600" },
 });

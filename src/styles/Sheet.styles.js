@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
     paddingLeft: 20,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs, paddingBottom: 20 },
   untitledContent: { paddingTop: spacing.xl },

@@ -24,6 +24,13 @@ export const scenes = {
     await expireProPlan(company);
     await page.getByRole("button", { name: "See plans" }).waitFor();
     await capture(page, "read-only");
+
+    await page.getByRole("button", { name: "More actions" }).first().click();
+    await page.getByRole("button", { name: "Close queue" }).click();
+    await page.getByRole("heading", { name: "queue?" }).waitFor();
+    await page.getByRole("button", { name: "Close queue" }).click();
+    await page.getByText("queue was closed").waitFor();
+    await capture(page, "closed");
   },
 
   async create({ createCompany, openDevice, capture }) {

@@ -5,6 +5,7 @@ import { useRuntime } from "../../hooks/useRuntime";
 import { useSession } from "../../hooks/useSession";
 import DeleteAccountButton from "../account/DeleteAccountButton";
 import Button from "../Button";
+import CompanyNameField from "../CompanyNameField";
 import FormError from "../FormError";
 import FormField from "../FormField";
 import ResetHourField from "../ResetHourField";
@@ -35,15 +36,7 @@ export default function CreateCompanyForm({ notice, screenProps }) {
   return (
     <Screen title="Your company" footer={footer} {...screenProps}>
       {notice}
-      <FormField
-        form={form}
-        name="name"
-        label="Company name"
-        icon="business-outline"
-        hint="Customers see it on the display."
-        autoComplete="organization"
-        autoCapitalize="words"
-      />
+      <FormField form={form} name="name" component={CompanyNameField} />
       <DisplayNameField form={form} />
       <FormField form={form} name="timeZone" component={TimeZoneField} />
       <FormField form={form} name="resetHour" component={ResetHourField} />
