@@ -1,8 +1,7 @@
 import moment from "moment-timezone";
 import { DATE_FORMAT } from "../../../domain/businessDate";
-import { formatMinutes } from "../format";
+import { formatMinutes, NO_VALUE } from "../format";
 
-const NO_VALUE = "–";
 const WHOLE_MINUTES_FROM_SEC = 600;
 
 /** Formats a date in DATE_FORMAT with a moment `pattern`. */
