@@ -107,7 +107,10 @@ export const scenes = {
     await page.locator(FLASH_SELECTOR).waitFor();
     await capture(page);
 
-    await page.keyboard.press("Escape");
+    await page.mouse.move(20, 20);
+    await page.mouse.down();
+    await page.getByText("Exit display mode").waitFor();
+    await page.mouse.up();
     await page.getByLabel("Work email").fill(company.admin.email);
     await capture(page, "exit-email");
     await page.getByRole("button", { name: "Email me a code" }).click();
