@@ -24,6 +24,7 @@ export async function startFaultProxy() {
     connections.add(connection);
 
     client.on("data", (chunk) => {
+      if (connection.isStalled && state === "open") closeConnection();
       if (connection.isStalled) return;
       if (responseFault && chunk.includes(responseFault.requestText)) {
         connection.responseFault = responseFault.type;
@@ -57,7 +58,10 @@ export async function startFaultProxy() {
     ports: Object.fromEntries(SERVICE_NAMES.map((name, index) => [name, servers[index].address().port])),
     /** Closes every connection, and each new one. */
     cutConnections,
-    /** Drops all packets silently. As behind a restarted router, the affected connections never work again. */
+    /**
+     * Drops all packets silently. As behind a restarted router, the affected connections never work again: once the
+     * network is restored they stay silent until the client writes, which resets them.
+     */
     stallConnections() {
       state = "stalled";
       connections.forEach((connection) => (connection.isStalled = true));
