@@ -31,7 +31,7 @@ test("a changed reset hour says when it starts to apply", async () => {
   await app.pressButton(/^New day starts at/);
   await app.pressElement("radio", "04:00");
 
-  expect(await app.findByText(/at 00:00\. The change applies after that\.$/)).toBeOnTheScreen();
+  expect(await app.findByText(/The change applies from .* at 00:00\.$/)).toBeOnTheScreen();
 });
 
 test("going back with an unsaved name asks first", async () => {

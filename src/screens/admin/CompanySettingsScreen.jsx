@@ -58,7 +58,7 @@ export default function CompanySettingsScreen({ navigation }) {
           <FormField form={form} name="resetHour" component={ResetHourField} />
           {hasScheduleChange && (
             <Notice
-              message={`Today's queue still ends on ${formatDate(company.nextResetAt, timeZone)} at ${formatTime(company.nextResetAt, timeZone)}. The change applies after that.`}
+              message={`Today's queue carries on. The change applies from ${formatDate(company.nextResetAt, timeZone)} at ${formatTime(company.nextResetAt, timeZone)}.`}
             />
           )}
         </Card>
