@@ -66,6 +66,7 @@ const NATIVE_CONFIG = {
       },
     ],
     ["./plugins/withAndroidTv", { banner: "./assets/tv-banner.png" }],
+    "./plugins/withLargeScreenOrientationLock",
   ],
 };
 

@@ -104,6 +104,12 @@ describe("the generated Android manifest", () => {
   test("locks no orientation", () => {
     expect(activity.$["android:screenOrientation"]).toBe("unspecified");
   });
+
+  test("lets display mode lock the landscape orientation on an Android 16 tablet", () => {
+    expect(application.property).toContainEqual({
+      $: { "android:name": "android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY", "android:value": "true" },
+    });
+  });
 });
 
 describe("the generated iOS project", () => {
