@@ -1,5 +1,5 @@
 import pRetry from "p-retry";
-import { startProcess } from "../commands/command.js";
+import { CommandError, startProcess } from "../commands/command.js";
 import { EXPO_ENVIRONMENT, PORTS, PREVIEW_URL } from "../settings.js";
 
 /**
@@ -12,6 +12,8 @@ export async function startMetro({ flags = [], isOpenToLan = false, isInteractiv
     stdio: isInteractive ? "inherit" : ["ignore", "ignore", "inherit"],
     env: { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: String(!isInteractive || !process.stdout.isTTY) },
   });
-  await pRetry(() => fetch(`${PREVIEW_URL}/status`), { retries: 120, factor: 1, minTimeout: 500 });
+  const statusResponse = pRetry(() => fetch(`${PREVIEW_URL}/status`), { retries: 240, factor: 1, minTimeout: 500 });
+  const exitCode = await Promise.race([statusResponse.then(() => null), metro.exitCode]);
+  if (exitCode !== null) throw new CommandError(`Metro exited with code ${exitCode} while starting.`);
   return { exitCode: metro.exitCode };
 }
