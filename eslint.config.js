@@ -16,6 +16,11 @@ const RESTRICTED_IMPORT_ZONES = [
   { target: PRODUCTION_CODE, from: ["dev", "tests", "benchmarks"], message: "Production code ships without it." },
 ];
 
+const FULL_TIME_ZONE_DATA_IMPORT = {
+  name: "moment-timezone",
+  message: "Import domain/moment.js. This entry adds 0.7 MB of time zone data to the app.",
+};
+
 module.exports = defineConfig([
   globalIgnores(["**/.expo", "android", "ios", "dist", "functions/lib", ".dev-data"]),
   expoConfig,
@@ -33,12 +38,18 @@ module.exports = defineConfig([
   },
   {
     files: ["index.js", "App.js", "src/**"],
-    rules: { "no-restricted-globals": ["error", { name: "__DEV__", message: "Development code belongs in dev/." }] },
+    rules: {
+      "no-restricted-globals": ["error", { name: "__DEV__", message: "Development code belongs in dev/." }],
+      "no-restricted-imports": ["error", { paths: [FULL_TIME_ZONE_DATA_IMPORT] }],
+    },
   },
   {
     files: ["domain/**"],
     rules: {
-      "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo*", "firebase*"] }],
+      "no-restricted-imports": [
+        "error",
+        { paths: [FULL_TIME_ZONE_DATA_IMPORT], patterns: ["react", "react-*", "expo*", "firebase*"] },
+      ],
       "no-restricted-properties": [
         "error",
         { object: "Date", property: "now", message: "Take the time as a parameter." },

@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import { moment } from "./moment.js";
 
 export const DATE_FORMAT = "YYYY-MM-DD";
 

@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import { moment } from "../../domain/moment.js";
 import { USUAL_PROFILE } from "./companyProfiles.js";
 import { createDemoHistory } from "./history.js";
 import { seedCompany } from "./seedCompany.js";

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import moment from "moment-timezone";
 import { addDays } from "../../domain/businessDate.js";
 import { parseQuerySnapshot, parseSnapshot } from "../../domain/documents.js";
 import { isAdmin } from "../../domain/members.js";
+import { moment } from "../../domain/moment.js";
 import { getRangeEndingAt, getWeekdayIndex, listDates } from "../../domain/reports/dateRange.js";
 import {
   applyCall,

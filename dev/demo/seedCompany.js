@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import { moment } from "../../domain/moment.js";
 import { getCompanyRefs } from "../../functions/src/core/documents.js";
 import { createTestUser } from "../../tests/support/fixtures.js";
 import { createTestServer } from "../../tests/support/server.js";

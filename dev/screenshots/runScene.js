@@ -1,5 +1,5 @@
 import path from "node:path";
-import moment from "moment-timezone";
+import { moment } from "../../domain/moment.js";
 import { createTestUser } from "../../tests/support/fixtures.js";
 import { createTestServer } from "../../tests/support/server.js";
 import { LONGEST_PROFILE, USUAL_PROFILE } from "../demo/companyProfiles.js";

@@ -1,6 +1,6 @@
-import moment from "moment-timezone";
 import { addDays, DATE_FORMAT } from "../businessDate.js";
 import { DomainError } from "../DomainError.js";
+import { moment } from "../moment.js";
 import { createPlanLimitError, FREE_PLAN_LIMITS, isProPlan } from "../plan.js";
 
 // A range is `{ startDate, endDate }`: business dates, both inclusive.

@@ -1,5 +1,5 @@
-import moment from "moment-timezone";
 import { DATE_FORMAT } from "../../domain/businessDate";
+import { moment } from "../../domain/moment";
 
 const MINUTE_MS = 60_000;
 

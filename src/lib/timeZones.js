@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import { moment } from "../../domain/moment";
 
 function createTimeZoneOption(timeZone, timestampMs) {
   const [city, ...regions] = timeZone.replaceAll("_", " ").split("/").reverse();

@@ -1,5 +1,5 @@
 import { stringify } from "csv-stringify/sync";
-import moment from "moment-timezone";
+import { moment } from "../../../domain/moment.js";
 import { getWaitSec } from "../../../domain/tokenDurations.js";
 
 const COLUMNS = ["label", "department", "status", "issuedAt", "calledAt", "doneAt", "waitSec", "staff"];
