@@ -38,6 +38,9 @@ export function estimateWait({ waitingAheadCount, queueStats }) {
   if (openCounterIds.length === 0 || recentServiceSecs.length < MIN_SERVICE_COUNT) return null;
 
   const { meanSec, variance } = getCycleStatistics(recentServiceSecs);
+  // With no token ahead a counter may be idle, so the range is from zero to the mean interval between two calls.
+  if (waitingAheadCount === 0) return { minMinutes: 0, maxMinutes: Math.ceil(meanSec / openCounterIds.length / 60) };
+
   // The token is called after every token ahead, and after the remaining half of a service in progress.
   const cycleCount = waitingAheadCount + 0.5;
   const expectedSec = (cycleCount * meanSec) / openCounterIds.length;
