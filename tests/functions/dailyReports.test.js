@@ -6,6 +6,7 @@ import { addToken, createSummary } from "../../domain/reports/summary.js";
 import { encodeDailyReport, storeDailyReport } from "../../functions/src/reports/dailyReports.js";
 import { callNextToken, createTestCompany, issueTokens } from "../support/fixtures.js";
 import { countOperations } from "../support/operationCounter.js";
+import { TEST_PROJECT_IDS } from "../support/projects.js";
 import { buildToken, seedTokens } from "../support/reportFixtures.js";
 import { createTestServer } from "../support/server.js";
 
@@ -17,7 +18,8 @@ const LONGEST_RANGE = getRangeEndingAt(CURRENT_DATE, 92);
 const BASE_READ_COUNT = 3;
 
 function createCompany() {
-  return createTestCompany({ server: createTestServer({ nowMs: Date.parse(`${CURRENT_DATE}T15:00Z`) }) });
+  const nowMs = Date.parse(`${CURRENT_DATE}T15:00Z`);
+  return createTestCompany({ server: createTestServer({ nowMs, projectId: TEST_PROJECT_IDS.dailyReports }) });
 }
 
 function seedDates(company, dates) {

@@ -1,6 +1,7 @@
 import { parse } from "csv-parse/sync";
 import { EXPORT_PAGE_SIZE } from "../../functions/src/reports/exportReport.js";
 import { BILLING_DEPARTMENT, createTestCompany, PHARMACY_DEPARTMENT } from "../support/fixtures.js";
+import { TEST_PROJECT_IDS } from "../support/projects.js";
 import { seedTokens } from "../support/reportFixtures.js";
 import { createTestServer } from "../support/server.js";
 
@@ -9,8 +10,9 @@ const ISSUED_AT = "2026-03-07T17:00:00Z";
 const BYTE_ORDER_MARK = "\uFEFF";
 const HEADER_LINE = "label,department,status,issuedAt,calledAt,doneAt,waitSec,staff\r\n";
 
-function createCompany(options) {
-  return createTestCompany({ server: createTestServer({ nowMs: Date.parse("2026-03-12T20:00Z") }), ...options });
+function createCompany({ projectId, ...options } = {}) {
+  const server = createTestServer({ nowMs: Date.parse("2026-03-12T20:00Z"), projectId });
+  return createTestCompany({ server, ...options });
 }
 
 function parseRows(csv) {
@@ -76,7 +78,7 @@ test.each(["Tom\nBecker", "Tom\rBecker", "Tom\r\nBecker"])("the cell %j is quote
 });
 
 test("pages concatenate to one file, with each token, the header and the byte order mark once", async () => {
-  const company = await createCompany();
+  const company = await createCompany({ projectId: TEST_PROJECT_IDS.exportPaging });
   const labels = Array.from({ length: EXPORT_PAGE_SIZE + 5 }, (_, index) => `B${index}`);
   // One issue time for all, so that the page boundary falls inside a tie.
   await seedTokens(
@@ -86,8 +88,6 @@ test("pages concatenate to one file, with each token, the header and the byte or
 
   const firstPage = await company.admin.client.exportReport(WEEK);
   const lastPage = await company.admin.client.exportReport({ ...WEEK, cursor: firstPage.nextCursor });
-  // The emulator scans on each query, so these tokens would slow the tests that follow.
-  await company.server.db.recursiveDelete(company.refs.tokens);
 
   const csv = firstPage.csv + lastPage.csv;
   const exportedLabels = parseRows(csv).map(({ label }) => label);
