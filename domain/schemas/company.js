@@ -1,5 +1,5 @@
-import moment from "moment-timezone";
 import { z } from "zod";
+import { moment } from "../moment.js";
 import { createIntegerSchema, createTextSchema, memberActionSchema, normalizeText } from "./fields.js";
 import { displayNameSchema } from "./member.js";
 
@@ -18,9 +18,14 @@ const companySettingsSchema = z.object({
 
 const confirmationNameSchema = createTextSchema({ label: "the company name", maxLength: 60 });
 
-/** Whether the typed `confirmationName` is `companyName`, ignoring letter case and spacing. */
+// An iOS keyboard types curly quotes where an Android keyboard types straight ones.
+function normalizeCompanyName(name) {
+  return normalizeText(name).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
+
+/** Whether the typed `confirmationName` is `companyName`, ignoring letter case, spacing and the style of quotes. */
 export function matchesCompanyName(confirmationName, companyName) {
-  return normalizeText(confirmationName).toLowerCase() === companyName.toLowerCase();
+  return normalizeCompanyName(confirmationName) === normalizeCompanyName(companyName);
 }
 
 export const createCompanySchema = companySettingsSchema.extend({ displayName: displayNameSchema.optional() });

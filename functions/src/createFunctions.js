@@ -7,7 +7,7 @@ import { billingActions } from "./billing/actions.js";
 import { refreshDuePurchases } from "./billing/refreshDuePurchases.js";
 import { brandingActions } from "./branding/actions.js";
 import { companyActions } from "./company/actions.js";
-import { resumeCompanyDeletions } from "./company/deletion.js";
+import { resumeCompanyDeletions } from "./company/companyPurge.js";
 import { createActionHandler } from "./core/actionHandler.js";
 import { clockActions } from "./core/clockActions.js";
 import { departmentActions } from "./departments/actions.js";
@@ -33,12 +33,13 @@ export const ACTIONS_BY_CALLABLE = {
 // Time zones are offset by :30 and :45, so a reset hour can begin at any quarter of a UTC hour.
 const CLOSE_DAY_SCHEDULE = "*/15 * * * *";
 
+const SCHEDULED_JOBS = [closeDueCompanies, refreshDuePurchases, resumeCompanyDeletions];
+
+// The jobs run concurrently and each runs to its end, so one that fails or reaches the timeout cannot block another.
 async function runScheduledJobs(services) {
-  try {
-    await closeDueCompanies(services);
-  } finally {
-    await Promise.all([refreshDuePurchases(services), resumeCompanyDeletions(services)]);
-  }
+  const results = await Promise.allSettled(SCHEDULED_JOBS.map((runJob) => runJob(services)));
+  const errors = results.filter(({ status }) => status === "rejected").map(({ reason }) => reason);
+  if (errors.length > 0) throw new AggregateError(errors, errors.map(({ message }) => message).join("; "));
 }
 
 /**

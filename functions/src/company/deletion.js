@@ -1,51 +1,24 @@
 import { DomainError } from "../../../domain/DomainError.js";
 import { matchesCompanyName } from "../../../domain/schemas/company.js";
 import { deleteAccountIfExists, getUserRef } from "../auth/accounts.js";
-import { getCompanyRefs, parseRequiredSnapshot, serializeFields } from "../core/documents.js";
+import { getCompanyRefs, parseRequiredSnapshot } from "../core/documents.js";
 import { getCallerId, runAdminTransaction } from "../core/membership.js";
+import { scheduleCompanyPurge, startCompanyPurge } from "./companyPurge.js";
 import { deleteMember, readInvites, readMembers } from "./memberRecords.js";
 import { detachMember } from "./members.js";
 
-function getCompanyDeletions(db) {
-  return db.collection("companyDeletions");
-}
-
-/**
- * Deletes, in one commit, the documents that give people access to the company. A long history cannot be deleted in
- * one commit, so the same commit records the company in `companyDeletions` until purgeCompany has finished.
- */
-async function beginCompanyDeletion({ db, getCurrentTime }, { transaction, refs, company, userId, confirmationName }) {
+/** Deletes, in one commit, the documents that give people access to the company, and schedules the rest. */
+async function beginCompanyDeletion(context, { transaction, refs, company, userId, confirmationName }) {
   if (!matchesCompanyName(confirmationName ?? "", company.name)) {
     throw new DomainError("CONFIRMATION_MISMATCH", "confirmationName is not company.name", {
       field: "confirmationName",
     });
   }
   const invites = await readInvites(refs);
-  for (const { id } of invites) transaction.delete(db.collection("invites").doc(id));
+  for (const { id } of invites) transaction.delete(context.db.collection("invites").doc(id));
   deleteMember(transaction, refs, userId);
   transaction.delete(refs.company);
-  transaction.create(getCompanyDeletions(db).doc(company.id), serializeFields({ requestedAt: getCurrentTime() }));
-}
-
-/** Idempotent. Display accounts go first, because the display documents are the only record of their ids. */
-async function purgeCompany({ db, auth }, companyId) {
-  const refs = getCompanyRefs(db, companyId);
-  const displayRefs = await refs.displays.listDocuments();
-  await Promise.all(displayRefs.map(({ id }) => deleteAccountIfExists(auth, id)));
-  await db.recursiveDelete(refs.displays);
-
-  for (const collectionName of ["pairingRequests", "purchases"]) {
-    const { docs } = await db.collection(collectionName).where("companyId", "==", companyId).get();
-    await Promise.all(docs.map(({ ref }) => ref.delete()));
-  }
-  await db.recursiveDelete(refs.company);
-  await getCompanyDeletions(db).doc(companyId).delete();
-}
-
-/** Run on a schedule, to finish each deletion that a timeout or crash interrupted. */
-export async function resumeCompanyDeletions(services) {
-  const deletionRefs = await getCompanyDeletions(services.db).listDocuments();
-  for (const { id } of deletionRefs) await purgeCompany(services, id);
+  scheduleCompanyPurge(context, transaction, company.id);
 }
 
 export async function deleteCompany(context, { companyId, confirmationName }) {
@@ -56,7 +29,7 @@ export async function deleteCompany(context, { companyId, confirmationName }) {
     }
     await beginCompanyDeletion(context, { transaction, refs, company, userId: member.id, confirmationName });
   });
-  await purgeCompany(context, companyId);
+  await startCompanyPurge(context, companyId);
 }
 
 /** Deletes the caller's account, and their company if they are its sole member. */
@@ -79,5 +52,5 @@ export async function deleteAccount(context, { confirmationName }) {
   });
 
   await deleteAccountIfExists(auth, userId);
-  if (deletedCompanyId) await purgeCompany(context, deletedCompanyId);
+  if (deletedCompanyId) await startCompanyPurge(context, deletedCompanyId);
 }
