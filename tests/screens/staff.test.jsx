@@ -12,6 +12,8 @@ import {
 import { waitForEmail } from "../support/mailbox.js";
 import { renderApp } from "../support/renderApp";
 
+afterEach(() => jest.restoreAllMocks());
+
 test("an invite is emailed and listed, and its recipient joins with one tap and lands on Counter", async () => {
   const company = await createTestCompany({ departments: [BILLING_DEPARTMENT, PHARMACY_DEPARTMENT] });
   const email = createUniqueEmail();
@@ -30,6 +32,30 @@ test("an invite is emailed and listed, and its recipient joins with one tap and 
 
   expect(await staffApp.findByRole("tab", { name: "Counter", selected: true })).toBeOnTheScreen();
   expect(await adminApp.findByRole("button", { name: email })).toHaveTextContent(/PharmacyStaffActive/);
+});
+
+test("an invite that is sent after the admin went back leaves Staff open", async () => {
+  const email = createUniqueEmail();
+  const app = await renderManageRow((await createTestCompany()).admin, "Staff");
+  await app.pressButton("Invite someone");
+  await app.typeText("Email", email);
+  let releaseRequest;
+  const releasePromise = new Promise((resolve) => (releaseRequest = resolve));
+  const sendRequest = globalThis.fetch;
+  jest.spyOn(globalThis, "fetch").mockImplementation(async (url, options) => {
+    if (String(url).endsWith("handleCompanyAction")) await releasePromise;
+    return sendRequest(url, options);
+  });
+
+  await app.pressButton("Send invite");
+  await app.findByRole("button", { name: "Send invite", busy: true });
+  await app.pressButton("Back");
+  await app.waitUntilGone("New invite");
+  releaseRequest();
+  await app.findByText(`Invite sent to ${email}.`);
+
+  expect(await app.findByText("Invited")).toBeOnTheScreen();
+  expect(app.getByRole("heading", { name: "Staff" })).toBeOnTheScreen();
 });
 
 test("inviting a member's address gets a message beside the field, which keeps its text", async () => {

@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useToast } from "react-native-toast-notifications";
 import { INVITE_LIFETIME_DAYS } from "../../../domain/invites";
 import { inviteMemberSchema } from "../../../domain/schemas/member";
 import { useActionForm } from "../../hooks/useActionForm";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useRuntime } from "../../hooks/useRuntime";
 import Button from "../Button";
 import Card from "../Card";
@@ -13,7 +13,7 @@ import UnsavedChangesGuard from "../UnsavedChangesGuard";
 import MemberFields from "./MemberFields";
 
 export default function InviteForm({ departments }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { api } = useRuntime();
   const toast = useToast();
   const form = useActionForm({
@@ -22,7 +22,7 @@ export default function InviteForm({ departments }) {
     async onSubmit(invite) {
       await api.company.inviteMember(invite);
       toast.show(`Invite sent to ${invite.email}.`, { type: "success" });
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { useToast } from "react-native-toast-notifications";
 import { useAction } from "../../hooks/useAction";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useRuntime } from "../../hooks/useRuntime";
 import DestructiveRow from "../DestructiveRow";
 import IconTile from "../IconTile";
@@ -8,7 +8,7 @@ import ListCard from "../ListCard";
 import ListRow from "../ListRow";
 
 export default function MemberAccessActions({ member }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { api } = useRuntime();
   const toast = useToast();
   const { id: userId, displayName } = member;
@@ -21,7 +21,7 @@ export default function MemberAccessActions({ member }) {
   async function removeMember() {
     await api.company.removeMember({ userId });
     toast.show(`${displayName} was removed.`, { type: "success" });
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { updateMemberSchema } from "../../../domain/schemas/member";
 import { useActionForm } from "../../hooks/useActionForm";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { usePlan } from "../../hooks/usePlan";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSession } from "../../hooks/useSession";
@@ -20,6 +21,7 @@ import MemberFields from "./MemberFields";
 
 export default function MemberForm({ member, departments, isLastAdmin }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { api } = useRuntime();
   const { user } = useSession();
   const { isCovered } = usePlan();
@@ -38,7 +40,7 @@ export default function MemberForm({ member, departments, isLastAdmin }) {
     async onSubmit(changes) {
       await api.company.updateMember(changes);
       // An admin who gives up the role loses the admin routes, which closes this screen.
-      if (!isSelf || changes.role === "admin") navigation.goBack();
+      if (!isSelf || changes.role === "admin") closeScreen();
     },
   });
   const isSelfDemotion = useWatch({ control: form.control, name: "role" }) === "staff" && isSelf;

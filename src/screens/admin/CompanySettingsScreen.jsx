@@ -13,12 +13,14 @@ import Screen from "../../components/Screen";
 import TimeZoneField from "../../components/TimeZoneField";
 import UnsavedChangesGuard from "../../components/UnsavedChangesGuard";
 import { useActionForm } from "../../hooks/useActionForm";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { usePlan } from "../../hooks/usePlan";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSession } from "../../hooks/useSession";
 import { formatDate, formatTime } from "../../lib/format";
 
 export default function CompanySettingsScreen({ navigation }) {
+  const closeScreen = useCloseScreen();
   const { api } = useRuntime();
   const { company, member } = useSession();
   const toast = useToast();
@@ -29,7 +31,7 @@ export default function CompanySettingsScreen({ navigation }) {
     async onSubmit(settings) {
       await api.company.updateCompany(settings);
       toast.show("Company settings were saved.", { type: "success" });
-      navigation.goBack();
+      closeScreen();
     },
   });
   const [timeZone, resetHour] = useWatch({ control: form.control, name: ["timeZone", "resetHour"] });
