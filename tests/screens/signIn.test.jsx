@@ -1,8 +1,10 @@
 import { within } from "@testing-library/react-native";
 import { RESEND_COOLDOWN_SEC } from "../../domain/signIn.js";
+import { getHashedId } from "../../functions/src/core/hashedId.js";
 import { createUniqueEmail } from "../support/fixtures.js";
 import { listEmails, waitForSignInCode } from "../support/mailbox.js";
 import { renderApp } from "../support/renderApp";
+import { createTestServer } from "../support/server.js";
 
 async function requestCode(email = createUniqueEmail()) {
   const app = await renderApp();
@@ -11,6 +13,17 @@ async function requestCode(email = createUniqueEmail()) {
   await app.findByRole("heading", { name: "Check your email" });
   return { app, email };
 }
+
+/** Advances the app's monotonic clock and backdates the stored code, which spares the test a real wait. */
+async function skipResendCooldown(email) {
+  await createTestServer()
+    .db.doc(`signInCodes/${getHashedId(email)}`)
+    .update({ requestedAt: new Date(0) });
+  const monotonicOffsetMs = performance.now() - Date.now() + RESEND_COOLDOWN_SEC * 1000;
+  jest.replaceProperty(globalThis, "performance", { ...performance, now: () => Date.now() + monotonicOffsetMs });
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 test("acceptance check 1: a new account creates Test Clinic and Billing, and the Dashboard shows 0 waiting", async () => {
   const { app, email } = await requestCode();
@@ -57,6 +70,24 @@ test("a wrong code says how many tries are left", async () => {
   expect(await app.findByText("That code is not right. You have 4 tries left.")).toBeOnTheScreen();
 });
 
+test("a connection lost after the code was accepted needs no new code", async () => {
+  const { app, email } = await requestCode();
+  const code = await waitForSignInCode(email);
+  const sendRequest = globalThis.fetch;
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const fetchSpy = jest.spyOn(globalThis, "fetch").mockImplementation(async (url, options) => {
+    if (String(url).includes("signInWithCustomToken")) throw new TypeError("Network request failed");
+    return sendRequest(url, options);
+  });
+  await app.typeText("6-digit code", code);
+  await app.findByRole("alert");
+  fetchSpy.mockRestore();
+
+  await app.pressButton("Sign in");
+
+  expect(await app.findByRole("button", { name: "Create company" })).toBeOnTheScreen();
+});
+
 test("requesting a code again during the cooldown returns to code entry without a second email", async () => {
   const { app, email } = await requestCode();
 
@@ -71,6 +102,7 @@ test("a new code is offered only after the cooldown, and signs in", async () => 
   const { app, email } = await requestCode();
   expect(app.queryByRole("button", { name: "Send a new code" })).toBeNull();
 
+  await skipResendCooldown(email);
   await app.findByText("Send a new code", {}, { timeout: 2 * RESEND_COOLDOWN_SEC * 1000, interval: 500 });
   await app.pressButton("Send a new code");
   await app.findByText(/A new code is on its way/);

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 import jwt from "jsonwebtoken";
-import { createTestCompany, createUniqueEmail } from "../support/fixtures.js";
+import { addMember, createTestCompany, createUniqueEmail } from "../support/fixtures.js";
 import { createFakeSocialSignIn } from "../support/platform/socialSignIn";
 import { renderApp } from "../support/renderApp";
 import { createTestServer } from "../support/server.js";
@@ -43,6 +43,14 @@ test("a provider account with an unverified email cannot enter an existing accou
 
   expect(await app.findByText(/Sign in to it with an email code/)).toBeOnTheScreen();
   expect(app.firebase.auth.currentUser).toBeNull();
+});
+
+test("a disabled member is signed out again and told why", async () => {
+  const { email } = await addMember(await createTestCompany(), { status: "disabled" });
+
+  const app = await signInWithProvider("Google", email);
+
+  expect(await app.findByText(/An admin has disabled your account/)).toBeOnTheScreen();
 });
 
 test("cancelling shows no error", async () => {

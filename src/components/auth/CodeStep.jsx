@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { verifyCodeSchema } from "../../../domain/schemas/signIn";
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from "../../../domain/signIn";
 import { useActionForm } from "../../hooks/useActionForm";
@@ -10,11 +11,14 @@ import ResendCodeButton from "./ResendCodeButton";
 
 /** Exchanges the code sent to `email` for a custom token through `api`, and awaits `onCustomToken`. */
 export default function CodeStep({ api, email, onCustomToken }) {
+  // A code works once, so its token is kept for the retry after `onCustomToken` fails.
+  const [unusedToken, setUnusedToken] = useState(null);
   const form = useActionForm({
     schema: verifyCodeSchema,
     defaultValues: { email, code: "" },
     onSubmit: async (parameters) => {
-      const { customToken } = await api.auth.verifyCode(parameters);
+      const customToken = unusedToken ?? (await api.auth.verifyCode(parameters)).customToken;
+      setUnusedToken(customToken);
       await onCustomToken(customToken);
     },
   });
@@ -26,6 +30,11 @@ export default function CodeStep({ api, email, onCustomToken }) {
     form.setValue("code", code);
     form.clearErrors("code");
     if (code.length === SIGN_IN_CODE_LENGTH) form.submit();
+  }
+
+  function handleCodeSent() {
+    setUnusedToken(null);
+    form.reset({ email, code: "" });
   }
 
   return (
@@ -48,7 +57,7 @@ export default function CodeStep({ api, email, onCustomToken }) {
       />
       <FormError form={form} />
       <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
-      <ResendCodeButton api={api} email={email} onCodeSent={() => form.reset({ email, code: "" })} />
+      <ResendCodeButton api={api} email={email} onCodeSent={handleCodeSent} />
     </>
   );
 }
