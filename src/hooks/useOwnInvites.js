@@ -21,5 +21,18 @@ export function useOwnInvites() {
     setAttemptCount(attemptCount + 1);
   }
 
-  return { invites: response?.invites ?? [], isLoading: response === null, error: response?.error, retryLoad };
+  /** Fetches the invites again and resolves to them. It causes no loading state, which would unmount an open form. */
+  async function refreshInvites() {
+    const result = await api.company.listOwnInvites();
+    setResponse(result);
+    return result.invites;
+  }
+
+  return {
+    invites: response?.invites ?? [],
+    isLoading: response === null,
+    error: response?.error,
+    retryLoad,
+    refreshInvites,
+  };
 }

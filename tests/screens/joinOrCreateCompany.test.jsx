@@ -86,6 +86,16 @@ test("Check for invites finds an invite sent after sign-in", async () => {
   expect(await app.findByRole("button", { name: "Join Test Clinic" })).toBeOnTheScreen();
 });
 
+test("Check for invites says that there is none, and keeps the typed company name", async () => {
+  const { app } = await renderNewUser();
+  await app.typeText("Company name", "Test Clinic");
+
+  await app.pressButton("Check for invites");
+
+  expect(await app.findByText("No new invite yet.")).toBeOnTheScreen();
+  expect(app.getByLabelText("Company name")).toHaveDisplayValue("Test Clinic");
+});
+
 test("a user with no company can sign out", async () => {
   const { app } = await renderNewUser();
 

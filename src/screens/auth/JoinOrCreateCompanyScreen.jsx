@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useToast } from "react-native-toast-notifications";
 import CreateCompanyForm from "../../components/auth/CreateCompanyForm";
 import JoinCompanyForm from "../../components/auth/JoinCompanyForm";
 import ErrorState from "../../components/ErrorState";
@@ -11,40 +12,35 @@ import { useOwnInvites } from "../../hooks/useOwnInvites";
 import { useSession, useSignOut } from "../../hooks/useSession";
 import { getErrorMessage } from "../../lib/errorMessages";
 
-function InviteNotice({ invites, onCheckInvites }) {
-  const expiredInvite = invites.find(({ isExpired }) => isExpired);
-  if (expiredInvite && invites.every(({ isExpired }) => isExpired)) {
+function InviteNotice({ invites, isChecking, onCheckInvites }) {
+  const actionProps = { actionLabel: isChecking ? "Checking…" : "Check for invites", onAction: onCheckInvites };
+  if (invites.length > 0 && invites.every(({ isExpired }) => isExpired)) {
     return (
       <Notice
         tone="warning"
-        title={`Invite from ${expiredInvite.companyName}`}
+        title={`Invite from ${invites[0].companyName}`}
         message={getErrorMessage({ reason: "INVITE_EXPIRED" })}
-        actionLabel="Check for invites"
-        onAction={onCheckInvites}
+        {...actionProps}
       />
     );
   }
-  return (
-    <Notice
-      message="Joining a team? Ask its admin to invite this email."
-      actionLabel="Check for invites"
-      onAction={onCheckInvites}
-    />
-  );
+  return <Notice message="Joining a team? Ask its admin to invite this email." {...actionProps} />;
 }
 
 export default function JoinOrCreateCompanyScreen() {
   const { user } = useSession();
+  const toast = useToast();
   const { run: signOut } = useAction(useSignOut());
-  const { invites, isLoading, error, retryLoad } = useOwnInvites();
+  const { invites, isLoading, error, retryLoad, refreshInvites } = useOwnInvites();
   const [isCreatingCompany, setIsCreatingCompany] = useState(false);
   const validInvites = invites.filter(({ isExpired }) => !isExpired);
   const screenProps = { subtitle: user.email, headerAction: <HeaderAction label="Sign out" onPress={signOut} /> };
 
-  function checkInvites() {
+  const { run: checkInvites, isPending: isChecking } = useAction(async () => {
+    const latestInvites = await refreshInvites();
     setIsCreatingCompany(false);
-    retryLoad();
-  }
+    if (latestInvites.every(({ isExpired }) => isExpired)) toast.show("No new invite yet.");
+  });
 
   if (isLoading || error) {
     return (
@@ -64,7 +60,7 @@ export default function JoinOrCreateCompanyScreen() {
   }
   return (
     <CreateCompanyForm
-      notice={<InviteNotice invites={invites} onCheckInvites={checkInvites} />}
+      notice={<InviteNotice invites={invites} isChecking={isChecking} onCheckInvites={checkInvites} />}
       screenProps={screenProps}
     />
   );
