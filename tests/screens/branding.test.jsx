@@ -154,7 +154,7 @@ test("the header has the brand while Pro runs, loses it at expiry and regains it
   expect(getHeaderColor(app)).toBe(NAVY);
 
   await company.refs.company.update({ planExpiresAt: new Date(1) });
-  await waitFor(() => expect(app.queryByLabelText("Test Clinic logo")).toBeNull());
+  await waitFor(() => expect(app.queryByLabelText("Test Clinic logo")).not.toBeOnTheScreen());
   expect(getHeaderColor(app)).toBe(DEFAULT_BRANDING.primaryColor);
 
   await company.refs.company.update({ planExpiresAt: null });

@@ -1,8 +1,8 @@
-import { createHash } from "node:crypto";
 import * as logger from "firebase-functions/logger";
 import { parseQuerySnapshot, parseSnapshot } from "../../../domain/documents.js";
 import { DomainError } from "../../../domain/DomainError.js";
 import { getCompanyRefs, serializeFields } from "../core/documents.js";
+import { getHashedId } from "../core/hashedId.js";
 import { getEntitlementExpiry, getNextCheckAt, getPlanFields } from "./entitlement.js";
 import { getReceiptVerifier } from "./receiptVerifiers.js";
 
@@ -11,7 +11,7 @@ const REPLACED_PURCHASE = { isReplaced: true, companyId: null, nextCheckAt: null
 
 // Hashed, because a purchase token can exceed the length of a document id and should not appear in logs.
 function getPurchaseRef(db, store, purchaseToken) {
-  return db.collection("purchases").doc(`${store}-${createHash("sha256").update(purchaseToken).digest("hex")}`);
+  return db.collection("purchases").doc(`${store}-${getHashedId(purchaseToken)}`);
 }
 
 async function findCompanyIdByAccountToken(db, accountToken) {
