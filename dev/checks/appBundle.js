@@ -2,7 +2,8 @@ import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { CommandError } from "../commands/command.js";
 
-export const MAX_ANDROID_BUNDLE_BYTES = 8_000_000;
+// Below the 8 MB target, so that the check also fails if the full time zone data (0.5 MB more) returns.
+export const MAX_ANDROID_BUNDLE_BYTES = 7_500_000;
 
 const NON_PRODUCTION_SOURCE = /^\/?(dev|tests|benchmarks)\//;
 const LISTED_PACKAGE_COUNT = 15;

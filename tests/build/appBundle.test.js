@@ -20,11 +20,11 @@ describe("assertWithinSizeBudget", () => {
     sourcesContent: ["x".repeat(10_000), "x".repeat(20_000)],
   };
 
-  test("accepts a bundle of 8 MB", () => {
-    expect(() => assertWithinSizeBudget(8_000_000, sourceMap)).not.toThrow();
+  test("accepts a bundle of 7.5 MB", () => {
+    expect(() => assertWithinSizeBudget(7_500_000, sourceMap)).not.toThrow();
   });
 
   test("lists the largest packages of a larger bundle", () => {
-    expect(() => assertWithinSizeBudget(8_000_001, sourceMap)).toThrow("0.02 MB  @firebase/auth\n  0.01 MB  (app)");
+    expect(() => assertWithinSizeBudget(7_500_001, sourceMap)).toThrow("0.02 MB  @firebase/auth\n  0.01 MB  (app)");
   });
 });
