@@ -8,8 +8,7 @@ function createOptionalTextSchema(label, maxLength) {
     .transform((text) => text || null);
 }
 
-// The callable protocol encodes an undefined parameter as null.
-const optionalFlagSchema = z.boolean().nullish().transform(Boolean);
+const optionalFlagSchema = z.boolean().default(false);
 
 const requestSchema = memberActionSchema.extend({ requestId: requestIdSchema });
 

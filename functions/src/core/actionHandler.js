@@ -25,8 +25,16 @@ function findAction(actions, actionName) {
   return actions[actionName];
 }
 
+// The callable protocol encodes undefined as null, so null means "omitted" unless the parameter's schema accepts it.
+function omitNullParameters({ shape }, data) {
+  const parameterNames = Object.keys(shape).filter(
+    (name) => data[name] !== null || shape[name].safeParse(null).success,
+  );
+  return Object.fromEntries(Object.entries(data).filter(([name]) => parameterNames.includes(name)));
+}
+
 function parseParameters(schema, data) {
-  const result = schema.safeParse(data);
+  const result = schema.safeParse(omitNullParameters(schema, data));
   if (result.success) return result.data;
   const { issues } = result.error;
   const summary = issues.map(({ path, code }) => `${path.join(".")} (${code})`).join(", ");
@@ -42,7 +50,8 @@ function getIpAddress({ headers, socket }) {
 
 /**
  * Creates the handler of a callable that takes `{ action, ...parameters }`. `actions` maps each action name to
- * `{ schema, run(context, parameters) }`, where `context` is `services` plus `caller` and `ipAddress`.
+ * `{ schema, run(context, parameters) }`, where `schema` is a zod object and `context` is `services` plus `caller`
+ * and `ipAddress`.
  */
 export function createActionHandler(actions, services) {
   return async ({ data, auth, rawRequest }) => {
