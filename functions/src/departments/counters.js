@@ -18,7 +18,8 @@ function deleteCounter(change, snapshot) {
 
 function createCounter({ transaction, refs }, fields) {
   const counterRef = refs.counters.doc();
-  transaction.create(counterRef, { ...fields, currentTokenId: null, staffUserId: null, staffName: null });
+  const unclaimedFields = { currentTokenId: null, staffUserId: null, staffName: null, emptyCallRequestId: null };
+  transaction.create(counterRef, { ...fields, ...unclaimedFields });
   return counterRef.id;
 }
 

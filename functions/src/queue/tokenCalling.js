@@ -28,6 +28,7 @@ export function callNextToken(context, parameters) {
   const { requestId } = parameters;
   return runCounterTransaction(context, parameters, async (queue) => {
     const { refs, company, counter } = queue;
+    if (counter.emptyCallRequestId === requestId) return EMPTY_QUEUE_RESULT;
     const requestQuery = refs.tokens.where("requestIds", "array-contains", requestId);
 
     // A duplicate request that commits after the counter was read fails the counter's precondition, so these two
@@ -40,8 +41,8 @@ export function callNextToken(context, parameters) {
     assertCanCall(queue);
     if (nextSnapshot) return writeCall(queue, nextSnapshot, requestId);
 
-    // An empty queue needs no token, but writing the counter keeps the precondition that detects a duplicate request.
-    await writeCounterClaim(queue);
+    // With no token to record it on, the counter keeps `requestId`, so that a duplicate cannot call a later token.
+    await writeCounterClaim(queue, { emptyCallRequestId: requestId });
     return EMPTY_QUEUE_RESULT;
   });
 }

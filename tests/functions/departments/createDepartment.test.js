@@ -46,7 +46,13 @@ test("createDepartment returns the ids of its free counters in the order of coun
 
   const { departmentId, counterIds } = await createDepartment(company, { counterNames: ["Window B", "Window A"] });
 
-  const freeFields = { departmentId, currentTokenId: null, staffUserId: null, staffName: null };
+  const freeFields = {
+    departmentId,
+    currentTokenId: null,
+    staffUserId: null,
+    staffName: null,
+    emptyCallRequestId: null,
+  };
   expect(await readDocuments(company.refs.counters.orderBy("sortOrder"))).toEqual([
     { ...freeFields, id: counterIds[0], name: "Window B", sortOrder: 0 },
     { ...freeFields, id: counterIds[1], name: "Window A", sortOrder: 1 },

@@ -57,6 +57,16 @@ describe("callNextToken", () => {
     expect(await readToken(queue, second.tokenId)).toMatchObject({ status: "waiting" });
   });
 
+  test("calls no token for a repeated requestId that found the queue empty", async () => {
+    const queue = await createTestQueue();
+    const request = { requestId: randomUUID(), counterId: queue.counterId };
+    await queue.staff.client.callNextToken(request);
+    const { tokenId } = await issueToken(queue);
+
+    expect(await queue.staff.client.callNextToken(request)).toEqual({ tokenId: null, label: null });
+    expect(await readToken(queue, tokenId)).toMatchObject({ status: "waiting" });
+  });
+
   test("calls the waiting tokens of an inactive department", async () => {
     const queue = await createTestQueue();
     await issueToken(queue);
