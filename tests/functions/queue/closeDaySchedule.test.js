@@ -3,6 +3,7 @@ import { readDocument, readDocuments } from "../../support/fixtures.js";
 import { TEST_PROJECT_IDS } from "../../support/projects.js";
 import { createTestQueue, DAY_MS, issueToken, readToken, START_DATE } from "../../support/queueFixtures.js";
 import { createTestServer } from "../../support/server.js";
+import { interceptTransaction } from "../../support/transactionControl.js";
 
 const projectId = TEST_PROJECT_IDS.dayCloseSchedule;
 const RESET_TIME_MS = Date.parse("2040-03-06T00:00:00Z");
@@ -10,6 +11,7 @@ const { db } = createTestServer({ projectId });
 
 // The schedule covers every company of the project, so each test starts with none.
 beforeEach(() => db.recursiveDelete(db.collection("companies")));
+afterEach(() => jest.restoreAllMocks());
 
 function runCloseDay(nowMs) {
   return createTestServer({ projectId, nowMs }).functions.closeDay.run();
@@ -37,6 +39,21 @@ test("closeDay closes more companies than one page holds", async () => {
 
   const companies = await readDocuments(db.collection("companies"));
   expect(companies).toMatchObject(Array(21).fill({ nextResetAt: RESET_TIME_MS + DAY_MS }));
+});
+
+test("a day close that is still running does not delay the other scheduled jobs", async () => {
+  await createTestQueue({ projectId });
+  const deletionRef = db.doc("companyDeletions/deleted-company");
+  await deletionRef.set({});
+  const waitForDeletion = () =>
+    new Promise((resolve) => {
+      const unsubscribe = deletionRef.onSnapshot(({ exists }) => exists || resolve(unsubscribe()));
+    });
+  interceptTransaction(db, 0, waitForDeletion);
+
+  await runCloseDay(RESET_TIME_MS);
+
+  expect(await readDocument(deletionRef)).toBeNull();
 });
 
 test("closeDay closes the other companies when one fails, and then names that one", async () => {
