@@ -1,5 +1,5 @@
 import { GrpcStatus } from "firebase-admin/firestore";
-import pRetry from "p-retry";
+import pRetry, { AbortError } from "p-retry";
 import { serializeFields } from "../core/documents.js";
 
 const CONFLICT_CODES = [
@@ -18,6 +18,11 @@ const RETRY_OPTIONS = {
   shouldRetry: ({ code }) => CONFLICT_CODES.includes(code),
 };
 
+// Preconditions are checked at the commit. From a read, FAILED_PRECONDITION means that the query's index is missing.
+function abortOnMissingIndex(error) {
+  throw error.code === GrpcStatus.FAILED_PRECONDITION ? new AbortError(error) : error;
+}
+
 /**
  * Runs `applyChange(transaction)`, and again after a jittered backoff whenever one of its writes conflicts.
  *
@@ -26,12 +31,13 @@ const RETRY_OPTIONS = {
  * contended document (sequence, counter, token) outside the transaction, and writes it with `writeIfUnchanged`.
  */
 export function runOptimisticTransaction(db, applyChange) {
-  return pRetry(() => db.runTransaction(applyChange), RETRY_OPTIONS);
+  const runAttempt = () => db.runTransaction((transaction) => applyChange(transaction).catch(abortOnMissingIndex));
+  return pRetry(runAttempt, RETRY_OPTIONS);
 }
 
 /** Creates or updates the document of `snapshot`. The commit fails if that document changed since it was read. */
 export function writeIfUnchanged(transaction, snapshot, fields) {
-  if (snapshot.exists)
-    transaction.update(snapshot.ref, serializeFields(fields), { lastUpdateTime: snapshot.updateTime });
-  else transaction.create(snapshot.ref, serializeFields(fields));
+  const data = serializeFields(fields);
+  if (snapshot.exists) transaction.update(snapshot.ref, data, { lastUpdateTime: snapshot.updateTime });
+  else transaction.create(snapshot.ref, data);
 }
