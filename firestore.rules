@@ -54,8 +54,8 @@ service cloud.firestore {
         return isPairedDisplay() && departmentId in getDisplay().departmentIds;
       }
 
-      function canServeDepartment(departmentId) {
-        return isAdmin(companyId) || (isActiveMember(companyId) && departmentId in getMember(companyId).departmentIds);
+      function isAssignedTo(departmentId) {
+        return isActiveMember(companyId) && departmentId in getMember(companyId).departmentIds;
       }
 
       function isValidDisplayName(name) {
@@ -87,12 +87,12 @@ service cloud.firestore {
       }
 
       match /counters/{counterId} {
-        allow read: if isAdmin(companyId) || canServeDepartment(resource.data.departmentId);
+        allow read: if isAdmin(companyId) || isAssignedTo(resource.data.departmentId);
       }
 
       // Earlier business dates are read through reports, where the server applies the plan's limits.
       match /tokens/{tokenId} {
-        allow read: if (isAdmin(companyId) || canServeDepartment(resource.data.departmentId))
+        allow read: if (isAdmin(companyId) || isAssignedTo(resource.data.departmentId))
           && (resource.data.businessDate == getCompany().businessDate || resource.data.status in ['called', 'serving']);
       }
 
