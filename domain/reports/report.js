@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import { moment } from "../moment.js";
 import { getWeekdayIndex } from "./dateRange.js";
 import { mergeSummaries, SLOT_MS } from "./summary.js";
 import { getPercentileSec } from "./waitHistogram.js";
@@ -45,6 +45,7 @@ function listStaffTotals({ staffById }) {
 /**
  * Builds a report from `days`, the `{ date, summary }` of each business date in order. Hours are wall-clock hours in
  * `timeZone`. A token counts under the weekday of its business date, even when it was issued after midnight.
+ * A weekday's `dayCount` omits dates without tokens, such as holidays, which would lower its average per date.
  */
 export function buildReport(days, timeZone) {
   const merged = mergeSummaries(days.map(({ summary }) => summary));
@@ -55,7 +56,7 @@ export function buildReport(days, timeZone) {
     ...getMetrics(merged),
     issuedCountByHour: countIssuedByHour([merged], timeZone),
     weekdays: summariesByWeekday.map((summaries) => ({
-      dayCount: summaries.length,
+      dayCount: summaries.filter(({ totals }) => totals.issuedCount > 0).length,
       issuedCountByHour: countIssuedByHour(summaries, timeZone),
     })),
     days: days.map(({ date, summary }) => ({ date, ...getMetrics(summary) })),
