@@ -5,14 +5,16 @@ import { useConnection } from "./useConnection";
 import { usePlan } from "./usePlan";
 import { useRuntime } from "./useRuntime";
 
-function convertLoadError(error) {
+function createFailedResult(previousResult, key, error) {
+  if (error.reason !== "NETWORK") return { key, error };
+  const report = previousResult.key === key ? previousResult.report : undefined;
   // The NETWORK message asks whether the action went through, which does not apply to a read.
-  return error.reason === "NETWORK" ? new DomainError("LOAD_FAILED", error.message) : error;
+  return { key, report, error: new DomainError("LOAD_FAILED", error.message) };
 }
 
 /**
- * Loads a report, and again on focus, on reconnection and when the plan changes. A failed refresh returns the
- * previous `report` together with the `error`.
+ * Loads a report, and again on focus, on reconnection and when the plan changes. An unanswered refresh returns
+ * the previous `report` together with the `error`; a refused one returns the `error` alone.
  */
 export function useReport({ startDate, endDate, departmentId }) {
   const { api } = useRuntime();
@@ -28,9 +30,7 @@ export function useReport({ startDate, endDate, departmentId }) {
     let isCurrent = true;
     api.report.getReport({ startDate, endDate, departmentId }).then(
       (report) => isCurrent && setResult({ key, report }),
-      (error) =>
-        isCurrent &&
-        setResult((previous) => ({ ...(previous.key === key && previous), key, error: convertLoadError(error) })),
+      (error) => isCurrent && setResult((previous) => createFailedResult(previous, key, error)),
     );
     return () => {
       isCurrent = false;

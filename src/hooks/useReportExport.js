@@ -4,7 +4,11 @@ import { shareReportCsv } from "../lib/reports/shareReportCsv";
 import { usePlan } from "./usePlan";
 import { useRuntime } from "./useRuntime";
 
-/** `progress` is null while no export is running, and otherwise `{ rowCount, error }`. */
+/**
+ * `progress` is null, or `{ status, rowCount, error }` with a `status` of "running", "finished" or "failed".
+ * Only `closeExport` clears a finished export: on iOS, a Modal that unmounts while the share sheet above it is still
+ * closing stays on screen and blocks every touch.
+ */
 export function useReportExport(filter) {
   const { api, platform } = useRuntime();
   const { isPro } = usePlan();
@@ -14,7 +18,8 @@ export function useReportExport(filter) {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  function cancelExport() {
+  /** Cancels the export if it is running. */
+  function closeExport() {
     abortControllerRef.current?.abort();
     setProgress(null);
   }
@@ -30,16 +35,16 @@ export function useReportExport(filter) {
     abortControllerRef.current?.abort();
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    const onProgress = (rowCount) => setProgress({ rowCount, error: null });
+    const onProgress = (rowCount) => setProgress({ status: "running", rowCount });
     onProgress(0);
     try {
       await shareReportCsv({ api, fileSharing: platform.fileSharing, filter, signal, onProgress });
-      if (!signal.aborted) setProgress(null);
+      if (!signal.aborted) setProgress((current) => ({ ...current, status: "finished" }));
     } catch (error) {
       if (error.reason === "PLAN_LIMIT") openPlan();
-      else setProgress({ rowCount: 0, error });
+      else setProgress({ status: "failed", error });
     }
   }
 
-  return { progress, startExport, cancelExport };
+  return { progress, startExport, closeExport };
 }

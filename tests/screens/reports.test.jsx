@@ -2,6 +2,7 @@ import { act, fireEvent, waitFor } from "@testing-library/react-native";
 import { parse } from "csv-parse/sync";
 import { addDays } from "../../domain/businessDate.js";
 import { formatDay } from "../../src/lib/reports/formatReport";
+import { startFaultProxy } from "../support/faultProxy.js";
 import {
   BILLING_DEPARTMENT,
   createTestCompany,
@@ -13,8 +14,10 @@ import { createFakeFileSharing } from "../support/platform/fileSharing";
 import { renderApp } from "../support/renderApp";
 import { seedTokens } from "../support/reportFixtures.js";
 
+const STALE_NOTICE = "These figures may be out of date.";
+
 /** Each of `tokens` has the options of buildToken, with `daysAgo` and a UTC `time` in place of `issuedAt`. */
-async function openReports({ tokens = [], platform, prepareCompany, ...companyOptions } = {}) {
+async function openReports({ tokens = [], platform, ports, prepareCompany, ...companyOptions } = {}) {
   const company = await createTestCompany({ departments: [BILLING_DEPARTMENT], ...companyOptions });
   const { businessDate } = await readDocument(company.refs.company);
   const getDate = (daysAgo) => addDays(businessDate, -daysAgo);
@@ -27,7 +30,7 @@ async function openReports({ tokens = [], platform, prepareCompany, ...companyOp
     })),
   );
   await prepareCompany?.(company);
-  const app = await renderApp({ userId: company.admin.userId, platform });
+  const app = await renderApp({ userId: company.admin.userId, platform, ports });
   await app.openTab(/Reports/);
   return { ...company, app, getDate };
 }
@@ -88,6 +91,14 @@ describe("figures", () => {
     expect(app.getByText("14:00–15:00 · 1 token")).toBeOnTheScreen();
   });
 
+  test("the heatmap averages a weekday over its dates that have tokens", async () => {
+    const { app, getDate } = await openReports({ tokens: [{}, {}, {}, { daysAgo: 15 }] });
+
+    await app.pressElement("radio", "30 days");
+
+    expect(await app.findByText(`Busiest: ${formatDay(getDate(1), "ddd")} 09:00–10:00 · 2 tokens`)).toBeOnTheScreen();
+  });
+
   test("a chart opens as a list of its values", async () => {
     const { app } = await openReports({ tokens: [{ time: "10:00" }] });
 
@@ -125,8 +136,8 @@ describe("filters", () => {
     const { app } = await openReports({
       departments: [BILLING_DEPARTMENT, PHARMACY_DEPARTMENT],
       tokens: [{}, {}, { time: "15:00", departmentIndex: 1 }],
-      prepareCompany: ({ admin, departments }) =>
-        admin.client.archiveDepartment({ departmentId: departments[1].departmentId }),
+      prepareCompany: ({ refs, departments }) =>
+        refs.departments.doc(departments[1].departmentId).update({ archived: true, active: false }),
     });
 
     await app.pressButton("All departments");
@@ -174,6 +185,20 @@ describe("the Free plan", () => {
     expect(app.getByText("The Free plan covers the last 7 days.")).toBeOnTheScreen();
   });
 
+  test("a report that the plan no longer covers is not offered as out of date", async () => {
+    const { app, refs, getDate } = await openReports({ plan: "free", tokens: [{ daysAgo: 6 }] });
+    await selectCustomRange(app, getDate(6), getDate(5));
+    await app.pressButton("Show report");
+    await app.findByText("Tokens per hour");
+    await app.openTab(/Manage/);
+    await refs.company.update({ businessDate: getDate(-1) });
+
+    await app.openTab(/Reports/);
+
+    expect(await app.findByText("These dates need Pro")).toBeOnTheScreen();
+    expect(app.queryByText(STALE_NOTICE)).not.toBeOnTheScreen();
+  });
+
   test("an open 30-day report is replaced when Pro ends", async () => {
     const { app, refs } = await openReports({ tokens: [{ daysAgo: 20 }] });
     await app.pressElement("radio", "30 days");
@@ -210,6 +235,15 @@ describe("export", () => {
     ]);
   });
 
+  test("the sheet stays open after sharing, and states the number of tokens", async () => {
+    const { app } = await openReports({ tokens: [{}, {}] });
+
+    await app.pressButton("Export");
+
+    expect(await app.findByText("2 tokens exported")).toBeOnTheScreen();
+    expect(app.getByRole("button", { name: "Done" })).toBeOnTheScreen();
+  });
+
   test("a failed export says why, and shares nothing", async () => {
     const fileSharing = createFakeFileSharing({ capacity: 10 });
     const { app } = await openReports({ tokens: [{}], platform: { fileSharing } });
@@ -227,7 +261,58 @@ describe("export", () => {
     fireEvent.press(exportButton);
     fireEvent.press(exportButton);
 
-    await waitFor(() => expect(app.platform.fileSharing.sharedFiles).toHaveLength(1));
+    await app.findByText("1 token exported");
+    expect(app.platform.fileSharing.sharedFiles).toHaveLength(1);
     expect(app.platform.fileSharing.storedFiles.size).toBe(1);
+  });
+});
+
+describe("a lost response", () => {
+  let proxy;
+
+  beforeEach(async () => {
+    proxy = await startFaultProxy();
+  });
+
+  afterEach(() => proxy.stopProxy());
+
+  async function openReportsAfterFailedRefresh() {
+    const company = await openReports({ tokens: [{}], ports: proxy.ports });
+    const { app } = company;
+    await app.findByText("Tokens per hour");
+    await app.openTab(/Manage/);
+    proxy.loseNextResponse("getReport", "reset");
+    await app.openTab(/Reports/);
+    await app.findByText(STALE_NOTICE);
+    return company;
+  }
+
+  test("a failed refresh keeps the figures below its notice", async () => {
+    const { app } = await openReportsAfterFailedRefresh();
+
+    expect(app.getByText("Busiest: 09:00–10:00 · 1 token")).toBeOnTheScreen();
+  });
+
+  test("Refresh on the notice loads the current figures", async () => {
+    const { app, admin, departments } = await openReportsAfterFailedRefresh();
+    await issueTokens(admin.client, departments[0].departmentId, 2);
+
+    await app.pressButton("Refresh");
+
+    expect(await app.findByText(/^Busiest: \w{3} \d+ \w{3} · 2 tokens$/)).toBeOnTheScreen();
+    expect(app.queryByText(STALE_NOTICE)).not.toBeOnTheScreen();
+  });
+
+  test("Cancel ends an export that is waiting for a page, and leaves no file", async () => {
+    const { app } = await openReports({ tokens: [{}], ports: proxy.ports });
+    const { storedFiles, sharedFiles } = app.platform.fileSharing;
+    proxy.loseNextResponse("exportReport", "stall");
+    await app.pressButton("Export");
+    await app.findByText("0 of 1 token");
+
+    await app.pressButton("Cancel");
+
+    await app.waitUntilGone("Export CSV");
+    expect({ storedFiles, sharedFiles }).toEqual({ storedFiles: new Set(), sharedFiles: [] });
   });
 });

@@ -58,7 +58,10 @@ export const scenes = {
 
   async states({ createCompany, openDevice, capture }) {
     const page = await openReports(openDevice, await createCompany({ departmentCount: 1 }));
-    await page.getByText("Tokens per hour").waitFor();
+    await pressButton(page, "Export");
+    await page.getByText(/ exported$/).waitFor();
+    await capture(page, "exported");
+    await pressButton(page, "Done");
 
     await page.route(REPORT_CALLABLE, () => {});
     await pressButton(page, "Export");
@@ -80,6 +83,11 @@ export const scenes = {
     await page.getByText("Export failed").waitFor();
     await capture(page, "exportFailed");
     await pressButton(page, "Cancel");
+
+    await page.getByRole("tab", { name: "Manage" }).click();
+    await page.getByRole("tab", { name: "Reports" }).click();
+    await page.getByText("These figures may be out of date.").waitFor();
+    await capture(page, "refreshFailed");
 
     await page.context().setOffline(true);
     await selectPeriod(page, "Today");

@@ -1,8 +1,11 @@
-import moment from "moment-timezone";
 import { DATE_FORMAT } from "../../../domain/businessDate";
+import { moment } from "../../../domain/moment";
 import { formatMinutes, NO_VALUE } from "../format";
 
 const WHOLE_MINUTES_FROM_SEC = 600;
+
+// Shared, because toLocaleString creates a native formatter on each call, and a report formats hundreds of numbers.
+const NUMBER_FORMAT = new Intl.NumberFormat("en-US", { maximumFractionDigits: 1 });
 
 /** Formats a date in DATE_FORMAT with a moment `pattern`. */
 export function formatDay(date, pattern) {
@@ -32,7 +35,7 @@ export function formatDuration(durationSec) {
 
 /** "12,480" or "3.5". */
 export function formatNumber(value) {
-  return value.toLocaleString("en-US", { maximumFractionDigits: 1 });
+  return NUMBER_FORMAT.format(value);
 }
 
 /** "1 token", "12,480 tokens". */

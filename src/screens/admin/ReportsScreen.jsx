@@ -28,7 +28,7 @@ export default function ReportsScreen({ navigation }) {
 
   const range = period.range ?? getRangeEndingAt(company.businessDate, period.dayCount);
   const { report, error, isLoading, retryLoad } = useReport({ ...range, departmentId });
-  const { progress, startExport, cancelExport } = useReportExport({ ...range, departmentId });
+  const { progress, startExport, closeExport } = useReportExport({ ...range, departmentId });
   const departmentName = allDepartments.find(({ id }) => id === departmentId)?.name;
   const subtitle = [formatRange(range, company.businessDate), departmentName].filter(Boolean).join(" · ");
   const hasTokens = report?.issuedCount > 0;
@@ -91,7 +91,7 @@ export default function ReportsScreen({ navigation }) {
         description={subtitle}
         expectedRowCount={report?.issuedCount ?? 0}
         onRetry={startExport}
-        onCancel={cancelExport}
+        onClose={closeExport}
       />
     </Screen>
   );

@@ -30,17 +30,16 @@ function ExportProgress({ rowCount, expectedRowCount }) {
   );
 }
 
-export default function ExportSheet({ progress, description, expectedRowCount, onRetry, onCancel }) {
+export default function ExportSheet({ progress, description, expectedRowCount, onRetry, onClose }) {
   if (!progress) return null;
+  const { status, rowCount, error } = progress;
   return (
-    <Sheet isVisible title="Export CSV" onClose={onCancel}>
+    <Sheet isVisible title="Export CSV" onClose={onClose}>
       <Text tone="secondary">{description}</Text>
-      {progress.error ? (
-        <ExportFailure error={progress.error} onRetry={onRetry} />
-      ) : (
-        <ExportProgress rowCount={progress.rowCount} expectedRowCount={expectedRowCount} />
-      )}
-      <Button variant="secondary" label="Cancel" onPress={onCancel} />
+      {status === "running" && <ExportProgress rowCount={rowCount} expectedRowCount={expectedRowCount} />}
+      {status === "finished" && <Notice tone="success" title={`${formatTokenCount(rowCount)} exported`} />}
+      {status === "failed" && <ExportFailure error={error} onRetry={onRetry} />}
+      <Button variant="secondary" label={status === "finished" ? "Done" : "Cancel"} onPress={onClose} />
     </Sheet>
   );
 }
