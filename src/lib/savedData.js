@@ -1,3 +1,5 @@
+import { readStoredValue } from "./storage";
+
 const KEY_PREFIX = "data:";
 const WRITE_DELAY_MS = 1000;
 
@@ -19,10 +21,7 @@ export function createSavedData(storage) {
 
   /** Resolves to undefined if nothing is saved for `source`. */
   async function readData(source) {
-    const savedValue = await storage
-      .getItem(KEY_PREFIX + source.storageKey)
-      .then(JSON.parse)
-      .catch(() => null);
+    const savedValue = await readStoredValue(storage, KEY_PREFIX + source.storageKey);
     return savedValue?.key === source.key ? savedValue.data : undefined;
   }
 

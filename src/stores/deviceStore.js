@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { readStoredValue } from "../lib/storage";
 
 const STORAGE_KEY = "device:settings";
 
@@ -15,13 +16,14 @@ export function createDeviceStore(storage) {
   const store = createStore(() => ({ settings: DEFAULT_SETTINGS }));
 
   async function loadSettings() {
-    store.setState({ settings: { ...DEFAULT_SETTINGS, ...JSON.parse(await storage.getItem(STORAGE_KEY)) } });
+    store.setState({ settings: { ...DEFAULT_SETTINGS, ...(await readStoredValue(storage, STORAGE_KEY)) } });
   }
 
+  /** Never rejects: settings that cannot be saved apply until the app restarts. */
   function updateSettings(fields) {
     const settings = { ...store.getState().settings, ...fields };
     store.setState({ settings });
-    return storage.setItem(STORAGE_KEY, JSON.stringify(settings));
+    return storage.setItem(STORAGE_KEY, JSON.stringify(settings)).catch(() => {});
   }
 
   return { ...store, loadSettings, updateSettings };

@@ -1,6 +1,7 @@
-import { onAuthStateChanged, signOut as signOutOfFirebase } from "firebase/auth";
+import { onIdTokenChanged, signOut as signOutOfFirebase } from "firebase/auth";
 import { createStore } from "zustand/vanilla";
 import { createDocumentSource } from "../lib/sources";
+import { readStoredValue } from "../lib/storage";
 
 const STORAGE_KEY = "session:identity";
 
@@ -35,6 +36,9 @@ export function createSessionStore({ auth, storage, savedData, liveDataStore, on
   const store = createStore(() => ({ identity: undefined, signOutReason: null }));
   let isEndingMembership = false;
   let pendingChange = Promise.resolve();
+  let pendingSignOut = Promise.resolve();
+  // Unlike the state's identity, this stays defined while a change is being saved.
+  let latestIdentity = null;
 
   function retainSessionSources() {
     const sources = Object.values(getSessionSources(store.getState().identity));
@@ -44,6 +48,7 @@ export function createSessionStore({ auth, storage, savedData, liveDataStore, on
   /** Saved data belongs to one user in one company, so any change of identity clears it first. */
   function changeIdentity(identity) {
     store.setState({ identity: undefined, ...(identity && { signOutReason: null }) });
+    latestIdentity = identity;
     isEndingMembership = false;
     liveDataStore.releaseAllSources();
     const change = pendingChange.then(async () => {
@@ -59,7 +64,8 @@ export function createSessionStore({ auth, storage, savedData, liveDataStore, on
   async function signOut(signOutReason = null) {
     store.setState({ signOutReason });
     onSignOut();
-    await Promise.all([changeIdentity(null), signOutOfFirebase(auth)]);
+    pendingSignOut = signOutOfFirebase(auth);
+    await Promise.all([changeIdentity(null), pendingSignOut]);
   }
 
   /** Runs `sendRequest`, which ends the user's own membership, without treating that as a removal. */
@@ -94,20 +100,28 @@ export function createSessionStore({ auth, storage, savedData, liveDataStore, on
     if (isGoneOrDenied(display) || display?.data?.paired === false) signOut();
   }
 
-  async function handleAuthChange(firebaseUser) {
-    await pendingChange;
-    const { identity } = store.getState();
-    if (identity !== undefined && firebaseUser?.uid === identity?.userId) return;
-    await changeIdentity(firebaseUser && (await readIdentity(firebaseUser)));
+  function isUserChange(firebaseUser) {
+    return firebaseUser === auth.currentUser && firebaseUser?.uid !== latestIdentity?.userId;
+  }
+
+  async function synchronizeIdentity() {
+    // Firebase Auth queues a sign-out behind its startup, which first reports the user who is signing out.
+    await Promise.allSettled([pendingSignOut]);
+    const firebaseUser = auth.currentUser;
+    if (!isUserChange(firebaseUser)) return;
+    // This fails offline if the ID token has expired. The next successful refresh calls this function again.
+    const identity = firebaseUser && (await readIdentity(firebaseUser).catch(() => undefined));
+    if (identity !== undefined && isUserChange(firebaseUser)) await changeIdentity(identity);
   }
 
   async function loadIdentity() {
-    store.setState({ identity: JSON.parse(await storage.getItem(STORAGE_KEY)) });
+    latestIdentity = await readStoredValue(storage, STORAGE_KEY);
+    store.setState({ identity: latestIdentity });
   }
 
   /** Call after loadIdentity. Returns the function that stops watching. */
   function watchSession() {
-    const unsubscribers = [liveDataStore.subscribe(checkAccess), onAuthStateChanged(auth, handleAuthChange)];
+    const unsubscribers = [liveDataStore.subscribe(checkAccess), onIdTokenChanged(auth, synchronizeIdentity)];
     retainSessionSources();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
