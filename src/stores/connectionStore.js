@@ -4,6 +4,9 @@ import { createStore } from "zustand/vanilla";
 
 const PROBE_INTERVAL_MS = 15_000;
 const PROBE_TIMEOUT_MS = 8000;
+// After a restart the probe is answered behind the data of every listener. On a slow network, PROBE_TIMEOUT_MS would
+// restart that download forever.
+const RESTART_PROBE_TIMEOUT_MS = 30_000;
 const RECONNECT_INTERVAL_MS = 2000;
 
 /**
@@ -23,7 +26,7 @@ export function createConnectionStore({ db, network, clockStore, onReconnect }) 
     clearInterval(timer);
     if (!isRunning) return;
     timer = store.getState().isOnline
-      ? setInterval(probeConnection, PROBE_INTERVAL_MS)
+      ? setInterval(probeUnlessRestarting, PROBE_INTERVAL_MS)
       : setInterval(reconnectIfReachable, RECONNECT_INTERVAL_MS);
   }
 
@@ -41,8 +44,9 @@ export function createConnectionStore({ db, network, clockStore, onReconnect }) 
   }
 
   async function readProbeDocument() {
+    const milliseconds = isRestarting ? RESTART_PROBE_TIMEOUT_MS : PROBE_TIMEOUT_MS;
     try {
-      await pTimeout(getDocFromServer(doc(db, "status/connection")), { milliseconds: PROBE_TIMEOUT_MS });
+      await pTimeout(getDocFromServer(doc(db, "status/connection")), { milliseconds });
       return true;
     } catch (error) {
       // The rules deny a signed-out device, which is an answer from the server too.
@@ -93,8 +97,8 @@ export function createConnectionStore({ db, network, clockStore, onReconnect }) 
     restartConnection();
   }
 
-  /** Call when a listener's `metadata.fromCache` changes, which a restart of the connection causes as well. */
-  function handleSyncChange() {
+  // A restart ends with its own probe, and changes `metadata.fromCache` of every listener.
+  function probeUnlessRestarting() {
     if (!isRestarting) probeConnection();
   }
 
@@ -112,5 +116,5 @@ export function createConnectionStore({ db, network, clockStore, onReconnect }) 
     };
   }
 
-  return { ...store, startMonitoring, markOffline, handleSyncChange };
+  return { ...store, startMonitoring, markOffline, probeUnlessRestarting };
 }

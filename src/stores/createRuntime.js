@@ -21,7 +21,11 @@ export function createRuntime({ firebase, platform }) {
   const savedData = createSavedData(storage);
   const deviceStore = createDeviceStore(storage);
   const clockStore = createClockStore(api);
-  const liveDataStore = createLiveDataStore({ db, savedData, onSyncChange: () => connectionStore.handleSyncChange() });
+  const liveDataStore = createLiveDataStore({
+    db,
+    savedData,
+    onSyncChange: () => connectionStore.probeUnlessRestarting(),
+  });
   const connectionStore = createConnectionStore({
     db,
     network,
