@@ -15,7 +15,7 @@ const CONTENT_COLOR_BY_VARIANT = {
 };
 const TEXT_VARIANT_BY_SIZE = { compact: "label", regular: "subheading", large: "number" };
 
-/** Use the "accent" variant once per screen, for the next step. */
+/** Use the "accent" variant once per screen, for the next step. `isLocked` ignores presses but keeps the color. */
 export default function Button({
   label,
   icon,
@@ -23,6 +23,7 @@ export default function Button({
   size = "regular",
   isLoading = false,
   isDisabled = false,
+  isLocked = false,
   style,
   ...touchableProps
 }) {
@@ -32,7 +33,7 @@ export default function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isLocked}
       style={[styles.button, styles[size], styles[variant], isDisabled && hasBackground && styles.disabled, style]}
       {...touchableProps}
     >

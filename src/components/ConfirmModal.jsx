@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { matchesCompanyName } from "../../domain/schemas/company";
 import { useAction } from "../hooks/useAction";
+import { useDoubleTapGuard } from "../hooks/useDoubleTapGuard";
 import Button from "./Button";
 import Notice from "./Notice";
 import Sheet from "./Sheet";
@@ -28,13 +29,17 @@ function ConfirmSheet({
     { showError: setErrorMessage, onPlanLimit: onClose },
   );
 
+  const isGuarded = useDoubleTapGuard();
+  const isUnconfirmed = Boolean(confirmationText) && !matchesCompanyName(typedText, confirmationText);
+
   const footer = (
     <>
       <Button
         variant={isDestructive ? "danger" : "primary"}
         label={confirmLabel}
         isLoading={isPending}
-        isDisabled={Boolean(confirmationText) && !matchesCompanyName(typedText, confirmationText)}
+        isDisabled={isUnconfirmed}
+        isLocked={isGuarded}
         onPress={confirm}
       />
       <Button variant="secondary" label={cancelLabel} isDisabled={isPending} onPress={onClose} />

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDoubleTapGuard } from "../hooks/useDoubleTapGuard";
 import { useIsWideLayout } from "../hooks/useIsWideLayout";
 import { styles } from "../styles/Sheet.styles";
 import IconButton from "./IconButton";
@@ -12,6 +13,7 @@ const ENTER_OFFSET = 32;
 function SheetModal({ onClose, title, footer, isScrollable = true, children }) {
   const insets = useSafeAreaInsets();
   const isCentered = useIsWideLayout();
+  const isGuarded = useDoubleTapGuard();
   const [progress] = useState(() => new Animated.Value(0));
   const [isPresented, setIsPresented] = useState(false);
 
@@ -37,7 +39,7 @@ function SheetModal({ onClose, title, footer, isScrollable = true, children }) {
       onShow={animateEntry}
       onRequestClose={onClose}
     >
-      <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
+      <Pressable aria-hidden focusable={false} disabled={isGuarded} onPress={onClose} style={styles.backdrop} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.layout, isCentered && styles.centeredLayout, { marginTop: insets.top }]}
@@ -77,7 +79,10 @@ function SheetModal({ onClose, title, footer, isScrollable = true, children }) {
   );
 }
 
-/** A bottom sheet on phones and a centered dialog on tablets. Its children are mounted only while it is visible. */
+/**
+ * A bottom sheet on phones and a centered dialog on tablets. Its children are mounted only while it is visible. Show
+ * one at a time and never nest them: iOS dismisses only the inner of two modals that unmount together.
+ */
 export default function Sheet({ isVisible, ...modalProps }) {
   return isVisible ? <SheetModal {...modalProps} /> : null;
 }

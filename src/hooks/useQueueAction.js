@@ -1,18 +1,17 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useAction } from "./useAction";
+import { DOUBLE_TAP_INTERVAL_MS } from "./useDoubleTapGuard";
 import { useRuntime } from "./useRuntime";
-
-// The server can answer between the two taps of a double tap, when another button is already under the finger.
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 function delay(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
 /**
- * useAction for queue controls: `run` also ignores calls for DOUBLE_TAP_INTERVAL_MS after the last one. `isLocked`
- * covers that whole time, and `isAwaitingServer` only the request.
+ * useAction for queue controls: `run` also ignores calls for DOUBLE_TAP_INTERVAL_MS after the last one, because the
+ * server can answer between two taps and put another button under the finger. `isLocked` covers that whole time,
+ * and `isAwaitingServer` only the request.
  */
 export function useQueueAction(action) {
   const [isAwaitingServer, setIsAwaitingServer] = useState(false);

@@ -18,10 +18,9 @@ export default function CounterControls({ token, hasWaitingTokens, actions, onTr
 
   /** A locked button keeps its color, so that the controls do not flicker at each tap. */
   function getButtonProps(actionName, isAllowed = canApplyAction(token, actionName, businessDate)) {
-    const isDisabled = !isAllowed || !isOnline;
     return {
-      isDisabled,
-      disabled: isDisabled || actions.isLocked,
+      isDisabled: !isAllowed || !isOnline,
+      isLocked: actions.isLocked,
       isLoading: actions.pendingActionName === actionName,
       onPress: () => actions.runAction(actionName, { tokenId: token?.id }),
     };
@@ -32,7 +31,7 @@ export default function CounterControls({ token, hasWaitingTokens, actions, onTr
     return <Button {...callNextProps} icon="megaphone" {...getButtonProps("callNextToken", hasWaitingTokens)} />;
 
   const { actionName, ...nextStepProps } = NEXT_STEP_BY_STATUS[token.status];
-  const secondaryProps = { variant: "secondary", size: "compact" };
+  const secondaryProps = { variant: "secondary", size: "compact", style: styles.secondary };
   return (
     <>
       {canApplyAction(token, "cancelToken", businessDate) ? (
