@@ -31,9 +31,10 @@ export function useTicketPrinting() {
     });
   }
 
-  async function printToken(token) {
+  /** `isStatusVisible()` says whether the caller still shows the print job, in which case a failure needs no toast. */
+  async function printToken(token, { isStatusVisible } = {}) {
     const job = await printerStore.printToken({ brand, token, timeZone: company.timeZone });
-    if (job?.status === "failed") showFailure(token.label, job.error);
+    if (job?.status === "failed" && !isStatusVisible?.()) showFailure(token.label, job.error);
   }
 
   function printTestTicket() {

@@ -8,7 +8,7 @@ export function useTokenTickets() {
   const printing = useTicketPrinting();
   const { allDepartments } = useDepartments();
   const { getQueue } = useWaitingTokens();
-  const getWaitEstimate = useWaitEstimates();
+  const { getWaitEstimate } = useWaitEstimates();
 
   function reprintToken({ id, label, departmentId, issuedAt }) {
     const queueIndex = getQueue(departmentId).findIndex((token) => token.id === id);

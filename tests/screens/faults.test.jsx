@@ -89,8 +89,24 @@ describe("a staff device", () => {
     await app.pressButton("Issue Billing token");
     proxy.cutConnections();
 
-    await app.findByText(/^No answer from the server/);
+    await app.findByRole("heading", { name: "No answer from the server" });
+    await app.pressButton("Close");
     expect(app.getByLabelText("Customer name")).toHaveDisplayValue("Maria Lopez");
+  });
+
+  test("Try again shows the token that an unanswered request issued, without issuing another", async () => {
+    const { app, company } = await renderIssueBehindProxy();
+    proxy.loseNextResponse("issueToken", "stall");
+    await app.pressButton("Issue Billing token");
+    await app.findByText("1 waiting");
+    proxy.cutConnections();
+    await app.findByRole("heading", { name: "No answer from the server" });
+    proxy.restoreConnections();
+
+    await app.pressButton("Try again");
+
+    expect(await app.findByLabelText("Issued token B001")).toBeOnTheScreen();
+    expect(await readDocuments(company.refs.tokens)).toHaveLength(1);
   });
 
   test.each(["cutConnections", "stallConnections"])(

@@ -8,10 +8,10 @@ import {
   readDocument,
   readDocuments,
 } from "../support/fixtures.js";
+import { DAY_MS } from "../support/queueFixtures.js";
 import { issueOnScreen, renderIssueScreen } from "../support/queueScreens";
+import { renderApp } from "../support/renderApp";
 import { createTestServer } from "../support/server.js";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function renderNewCompany(companyOptions) {
   const company = await createTestCompany(companyOptions);
@@ -69,6 +69,14 @@ test("a double tap issues one token", async () => {
 
   await app.pressButton("Done");
   expect(await readDocuments(company.refs.tokens)).toHaveLength(1);
+});
+
+test("a tap that follows the closing of the issued number at once issues nothing", async () => {
+  const { app } = await renderNewCompany();
+
+  await issueOnScreen(app);
+
+  expect(app.getByRole("button", { name: "Issue Billing token" })).toBeDisabled();
 });
 
 test("the name and note go with one token only", async () => {
@@ -161,6 +169,22 @@ test("a department's button shows the wait estimate once there is enough data", 
     .update({ openCounterIds: [counterIds[0]], recentServiceSecs: Array(20).fill(300) });
 
   expect(await app.findByText(/^2 waiting · \d+–\d+ min$/)).toBeOnTheScreen();
+});
+
+test("a token issued as soon as the screen opens has a wait estimate", async () => {
+  const company = await createTestCompany();
+  const [{ departmentId, counterIds }] = company.departments;
+  await issueTokens(company.admin.client, departmentId, 2);
+  await company.refs.queueStats
+    .doc(departmentId)
+    .update({ openCounterIds: [counterIds[0]], recentServiceSecs: Array(20).fill(300) });
+  const app = await renderApp({ userId: company.admin.userId });
+  await app.findByText("Billing");
+
+  await app.openTab("Issue");
+  await app.pressButton("Issue Billing token");
+
+  expect(await app.findByText(/^2 ahead · \d+–\d+ min$/)).toBeOnTheScreen();
 });
 
 test("after Pro expires, a department over the limit leads to Plan", async () => {

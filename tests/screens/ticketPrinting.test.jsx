@@ -59,15 +59,29 @@ test("field scenario 8: issuing goes on while the printer is off, and Print agai
   expect(app.getAllByText("Not printed")).toHaveLength(1);
 });
 
-test("field scenario 10: a print without paper names the cause on the sheet and in a toast", async () => {
+test("field scenario 10: a print without paper names the cause on the sheet, with no toast behind it", async () => {
   const { app } = await renderIssueWithPrinter(await createTestCompany(), { hasPaper: false });
 
   await app.pressButton("Issue Billing token");
 
   expect(await app.findByText(/^The printer is out of paper.* The token is valid\.$/)).toBeOnTheScreen();
-  expect(
-    await app.findByText(/^B001 didn't print\. The printer is out of paper/, { includeHiddenElements: true }),
-  ).toBeOnTheScreen();
+  await app.pressButton("Done");
+  expect(app.queryByText(/didn't print/, { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test("a print that fails after its sheet has closed names the cause in a toast", async () => {
+  const { app } = await renderIssueWithPrinter(await createTestCompany(), { hasPaper: false });
+  const { bluetooth } = app.platform;
+  const { printBytes } = bluetooth;
+  let startPrint;
+  const printStarted = new Promise((resolve) => (startPrint = resolve));
+  bluetooth.printBytes = (...args) => printStarted.then(() => printBytes(...args));
+  await app.pressButton("Issue Billing token");
+  await app.pressButton("Done");
+
+  startPrint();
+
+  expect(await app.findByText(/^B001 didn't print\. The printer is out of paper/)).toBeOnTheScreen();
 });
 
 test("an issued ticket has the branding, the position and the estimate, but no customer name", async () => {

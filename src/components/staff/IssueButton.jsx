@@ -1,5 +1,6 @@
 import { ActivityIndicator, View } from "react-native";
 import { formatWaitEstimate } from "../../../domain/waitEstimate";
+import { NO_VALUE } from "../../lib/format";
 import { styles } from "../../styles/staff/IssueButton.styles";
 import { colors } from "../../styles/theme";
 import Badge from "../Badge";
@@ -9,11 +10,12 @@ import PrefixBadge from "../PrefixBadge";
 import Text from "../Text";
 
 function describeQueue(waitingCount, waitEstimate) {
+  if (waitingCount === null) return NO_VALUE;
   if (waitingCount === 0) return "No one waiting";
   return [`${waitingCount} waiting`, waitEstimate && formatWaitEstimate(waitEstimate)].filter(Boolean).join(" · ");
 }
 
-/** `restriction` is the label of a reason why the department cannot issue this token. */
+/** `waitingCount` is null until it is known. `restriction` labels a reason why this token cannot be issued. */
 export default function IssueButton({
   department,
   waitingCount,

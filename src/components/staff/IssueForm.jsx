@@ -14,6 +14,7 @@ import Notice from "../Notice";
 import SwitchRow from "../SwitchRow";
 import IssueButton from "./IssueButton";
 import IssuedTokenSheet from "./IssuedTokenSheet";
+import UnansweredRequestModal from "./UnansweredRequestModal";
 
 const customerSchema = issueTokenSchema.pick({ customerName: true, note: true, isPriority: true });
 
@@ -24,10 +25,11 @@ export default function IssueForm({ departments }) {
   const { member } = useSession();
   const { isOnline } = useConnection();
   const { isCovered } = usePlan();
-  const { getQueue } = useWaitingTokens();
-  const getWaitEstimate = useWaitEstimates();
+  const { getQueue, isLoading, error } = useWaitingTokens();
+  const { getWaitEstimate } = useWaitEstimates();
   const form = useForm({ defaultValues: EMPTY_CUSTOMER, resolver: zodResolver(customerSchema) });
   const issuing = useTokenIssuing({ onIssued: () => form.reset(EMPTY_CUSTOMER) });
+  const { ticket, printJob, showTicket, dismissTicket } = issuing.issuedTicket;
 
   const offersPriority = departments.some(({ isPriorityEnabled }) => isPriorityEnabled);
   const isPriority = useWatch({ control: form.control, name: "isPriority" }) && offersPriority;
@@ -49,7 +51,7 @@ export default function IssueForm({ departments }) {
       <IssueButton
         key={department.id}
         department={department}
-        waitingCount={waitingCount}
+        waitingCount={isLoading || error ? null : waitingCount}
         waitEstimate={getWaitEstimate(department.id, waitingCount)}
         restriction={(isReadOnly && "Read-only") || (lacksPriority && "No priority tokens") || null}
         isPending={issuing.pendingDepartmentId === department.id}
@@ -92,14 +94,20 @@ export default function IssueForm({ departments }) {
         </ListCard>
       )}
       {departments.map(renderDepartment)}
-      {issuing.issuedTicket && (
+      {ticket && (
         <IssuedTokenSheet
-          key={issuing.issuedTicket.tokenId}
-          ticket={issuing.issuedTicket}
-          isLocked={issuing.isLocked}
-          onClose={issuing.dismissTicket}
+          key={ticket.tokenId}
+          ticket={ticket}
+          printJob={printJob}
+          onPrintAgain={() => showTicket(ticket)}
+          onClose={dismissTicket}
         />
       )}
+      <UnansweredRequestModal
+        request={issuing.unansweredRequest}
+        onResend={issuing.resendRequest}
+        onClose={issuing.discardRequest}
+      />
     </>
   );
 }

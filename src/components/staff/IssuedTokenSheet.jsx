@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 import { formatWaitEstimate } from "../../../domain/waitEstimate";
-import { useTicketPrinting } from "../../hooks/useTicketPrinting";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { styles } from "../../styles/staff/IssuedTokenSheet.styles";
 import Badge from "../Badge";
 import Button from "../Button";
@@ -25,9 +25,8 @@ function describePosition({ waitingAheadCount, waitEstimate }) {
 }
 
 /** Shows the number just issued. It closes by itself, unless the ticket is printing or failed to print. */
-export default function IssuedTokenSheet({ ticket, isLocked, onClose }) {
-  const { printJobs, printToken } = useTicketPrinting();
-  const printJob = printJobs[ticket.tokenId];
+export default function IssuedTokenSheet({ ticket, printJob, onPrintAgain, onClose }) {
+  const isGuarded = useDoubleTapGuard();
   const dismissDelayMs = getDismissDelayMs(printJob);
 
   const dismissSheet = useEffectEvent(onClose);
@@ -37,10 +36,9 @@ export default function IssuedTokenSheet({ ticket, isLocked, onClose }) {
     return () => clearTimeout(timer);
   }, [dismissDelayMs]);
 
-  // The second tap of a double tap lands on this sheet, and must not close it.
-  const footer = <Button variant="secondary" label="Done" disabled={isLocked} onPress={onClose} />;
+  const footer = <Button variant="secondary" label="Done" isLocked={isGuarded} onPress={onClose} />;
   return (
-    <Sheet isVisible onClose={() => isLocked || onClose()} footer={footer}>
+    <Sheet isVisible onClose={onClose} footer={footer}>
       <View style={styles.summary}>
         <Badge tone="success" icon="checkmark-circle" label="Token issued" isCentered />
         <TokenLabel label={ticket.label} aria-label={`Issued token ${ticket.label}`} />
@@ -51,7 +49,7 @@ export default function IssuedTokenSheet({ ticket, isLocked, onClose }) {
           {describePosition(ticket)}
         </Text>
       </View>
-      {printJob && <PrintStatus job={printJob} onPrintAgain={() => printToken(ticket)} />}
+      <PrintStatus job={printJob} onPrintAgain={onPrintAgain} />
     </Sheet>
   );
 }

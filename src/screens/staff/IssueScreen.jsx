@@ -9,16 +9,20 @@ import { useDepartments } from "../../hooks/useDepartments";
 import { useQueueWarmup } from "../../hooks/useQueueAction";
 import { useSession } from "../../hooks/useSession";
 import { useTicketPrinting } from "../../hooks/useTicketPrinting";
+import { useWaitEstimates } from "../../hooks/useWaitEstimates";
 
 export default function IssueScreen({ navigation }) {
   const { member } = useSession();
   const { printerConfig } = useTicketPrinting();
   const departmentsResult = useDepartments();
+  const estimatesResult = useWaitEstimates();
   useQueueWarmup();
 
   const departments = departmentsResult.departments.filter(
     ({ id, active }) => active && canServeDepartment(member, id),
   );
+  // The first ticket needs the estimates, but a failure to load them must not stop issuing.
+  const isLoading = departmentsResult.isLoading || estimatesResult.isLoading;
   const printerLabel = printerConfig ? `${printerConfig.widthMm} mm` : "Printer";
   const printerAction = (
     <HeaderAction
@@ -30,7 +34,7 @@ export default function IssueScreen({ navigation }) {
   );
   return (
     <Screen title="Issue a token" subtitle="Tap a department" headerAction={printerAction}>
-      <DataState result={departmentsResult}>
+      <DataState result={{ ...departmentsResult, isLoading }}>
         {() => (
           <>
             {departments.length > 0 ? (
