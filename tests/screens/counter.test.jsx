@@ -183,6 +183,20 @@ describe("choosing a counter", () => {
     await holderApp.findByText("Lena Okafor is using this counter");
   });
 
+  test("a takeover from Change counter replaces that sheet and moves the member", async () => {
+    const { app, company, counterIds } = await renderCounter();
+    const otherStaff = await addMember(company, { displayName: "Lena Okafor" });
+    await otherStaff.client.claimCounter({ counterId: counterIds[1] });
+    await app.pressButton("Change counter");
+
+    await app.pressButton("Counter 2, Billing. Lena Okafor is using it");
+    await app.findByText("Take over Counter 2?");
+    expect(app.queryByText("Close counter", { includeHiddenElements: true })).not.toBeOnTheScreen();
+    await app.pressButton("Take over");
+
+    expect(await app.findByRole("heading", { name: "Counter 2" })).toBeOnTheScreen();
+  });
+
   test("a remembered counter that another member holds is not taken over by itself", async () => {
     const { company, counterIds } = await renderCounter();
     const otherStaff = await addMember(company, { displayName: "Lena Okafor" });

@@ -59,8 +59,8 @@ test("field scenario 3: an admin frees a counter that a member holds", async () 
   await (await addMember(company)).client.claimCounter({ counterId: counterIds[0] });
 
   await app.pressButton("1 of 2 counters open");
-  await app.pressButton("Free Counter 1");
-  await app.pressButton("Free counter");
+  await app.pressButton("Free up Counter 1");
+  await app.pressButton("Free up counter");
 
   expect(await app.findByText("0 of 2 counters open")).toBeOnTheScreen();
 });

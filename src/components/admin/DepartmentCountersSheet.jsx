@@ -18,8 +18,8 @@ export default function DepartmentCountersSheet({ department, counters, onClose 
     const freeButton = (
       <Button
         variant="text"
-        label="Free"
-        aria-label={`Free ${counter.name}`}
+        label="Free up"
+        aria-label={`Free up ${counter.name}`}
         isDisabled={!isOnline}
         onPress={() => setCounterToFree(counter)}
       />
@@ -35,20 +35,22 @@ export default function DepartmentCountersSheet({ department, counters, onClose 
   }
 
   return (
-    <Sheet isVisible title={department.name} onClose={onClose}>
-      {counters.length > 0 ? (
-        <ListCard>{counters.map(renderCounter)}</ListCard>
-      ) : (
-        <Text tone="muted">This department has no counters. Add one in Departments.</Text>
-      )}
+    <>
+      <Sheet isVisible={!counterToFree} title={department.name} onClose={onClose}>
+        {counters.length > 0 ? (
+          <ListCard>{counters.map(renderCounter)}</ListCard>
+        ) : (
+          <Text tone="muted">This department has no counters. Add one in Departments.</Text>
+        )}
+      </Sheet>
       <ConfirmModal
         isVisible={Boolean(counterToFree)}
-        title={`Free ${counterToFree?.name}?`}
+        title={`Free up ${counterToFree?.name}?`}
         message={`${counterToFree?.staffName} leaves this counter. A token at the counter stays for whoever opens it next.`}
-        confirmLabel="Free counter"
+        confirmLabel="Free up counter"
         onConfirm={() => api.queue.releaseCounter({ counterId: counterToFree.id })}
         onClose={() => setCounterToFree(null)}
       />
-    </Sheet>
+    </>
   );
 }

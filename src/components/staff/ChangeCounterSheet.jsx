@@ -9,7 +9,7 @@ import Sheet from "../Sheet";
 import CounterPicker from "./CounterPicker";
 
 /** Moves the member to another counter, or closes theirs for a break. */
-export default function ChangeCounterSheet({ counter, groups, onClaim, onClose }) {
+export default function ChangeCounterSheet({ counter, groups, onClaim, onTakeOver, onClose }) {
   const { api } = useRuntime();
   const { member } = useSession();
   const { isOnline } = useConnection();
@@ -22,9 +22,14 @@ export default function ChangeCounterSheet({ counter, groups, onClaim, onClose }
     { showError: setErrorMessage },
   );
 
-  async function claimAndClose(...args) {
-    await onClaim(...args);
+  async function claimAndClose(freeCounter) {
+    await onClaim(freeCounter);
     onClose();
+  }
+
+  function closeAndTakeOver(occupiedCounter) {
+    onClose();
+    onTakeOver(occupiedCounter);
   }
 
   const isOwnCounter = counter.staffUserId === member.id;
@@ -43,7 +48,7 @@ export default function ChangeCounterSheet({ counter, groups, onClaim, onClose }
     <Sheet isVisible title="Change counter" footer={isOwnCounter && closeButton} onClose={onClose}>
       {isBusy && <Notice message="Finish the current token before you leave this counter." />}
       {errorMessage && <Notice tone="failure" message={errorMessage} />}
-      <CounterPicker groups={groups} onClaim={claimAndClose} />
+      <CounterPicker groups={groups} onClaim={claimAndClose} onTakeOver={closeAndTakeOver} />
     </Sheet>
   );
 }

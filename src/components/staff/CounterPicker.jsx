@@ -9,7 +9,6 @@ import ListCard from "../ListCard";
 import ListRow from "../ListRow";
 import Notice from "../Notice";
 import Section from "../Section";
-import TakeoverModal from "./TakeoverModal";
 
 function describeCounter({ staffUserId, staffName, currentTokenId }, member) {
   if (staffUserId === member.id)
@@ -19,18 +18,17 @@ function describeCounter({ staffUserId, staffName, currentTokenId }, member) {
 }
 
 /** Lists the counters of `groups`. Choosing a free one claims it; choosing an occupied one offers a takeover. */
-export default function CounterPicker({ groups, onClaim }) {
+export default function CounterPicker({ groups, onClaim, onTakeOver }) {
   const { member } = useSession();
   const { isOnline } = useConnection();
   const [selectedCounterId, setSelectedCounterId] = useState(null);
-  const [occupiedCounter, setOccupiedCounter] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
   const { run: claimCounter, isPending } = useAction(onClaim, { showError: setErrorMessage });
 
   function selectCounter(counter) {
     setErrorMessage(null);
     setSelectedCounterId(counter.id);
-    if (counter.staffUserId && counter.staffUserId !== member.id) setOccupiedCounter(counter);
+    if (counter.staffUserId && counter.staffUserId !== member.id) onTakeOver(counter);
     else claimCounter(counter);
   }
 
@@ -59,7 +57,6 @@ export default function CounterPicker({ groups, onClaim }) {
           <ListCard>{counters.map((counter) => renderCounter(counter, department))}</ListCard>
         </Section>
       ))}
-      <TakeoverModal counter={occupiedCounter} onClaim={onClaim} onClose={() => setOccupiedCounter(null)} />
     </>
   );
 }

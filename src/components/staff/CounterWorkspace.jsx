@@ -1,75 +1,21 @@
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
-import { useAction } from "../../hooks/useAction";
 import { useConnection } from "../../hooks/useConnection";
 import { useCounterActions } from "../../hooks/useCounterActions";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { combineResults } from "../../hooks/useLiveData";
 import { useSession } from "../../hooks/useSession";
 import { useTokensAtCounters, useWaitingTokens } from "../../hooks/useTokens";
-import { styles } from "../../styles/staff/CounterWorkspace.styles";
-import Button from "../Button";
 import DataState from "../DataState";
-import EmptyState from "../EmptyState";
 import CancelTokenModal from "./CancelTokenModal";
+import ClaimCounterButton from "./ClaimCounterButton";
 import CounterControls from "./CounterControls";
+import CounterLayout from "./CounterLayout";
 import CounterStatus from "./CounterStatus";
 import NoShowList from "./NoShowList";
-import TakeoverModal from "./TakeoverModal";
 import TokenMenu from "./TokenMenu";
 import TransferSheet from "./TransferSheet";
-import WaitingList from "./WaitingList";
-
-/** Claims a counter that another member holds, or that was left with a token. */
-function ClaimButton({ counter, onClaim }) {
-  const { isOnline } = useConnection();
-  const [occupiedCounter, setOccupiedCounter] = useState(null);
-  const { run: claimCounter, isPending } = useAction(() => onClaim(counter));
-  return (
-    <>
-      <Button
-        variant="accent"
-        size="large"
-        label={counter.staffUserId ? "Take over counter" : "Open counter"}
-        isLoading={isPending}
-        isDisabled={!isOnline}
-        onPress={counter.staffUserId ? () => setOccupiedCounter(counter) : claimCounter}
-      />
-      <TakeoverModal counter={occupiedCounter} onClaim={onClaim} onClose={() => setOccupiedCounter(null)} />
-    </>
-  );
-}
-
-/** On a phone the controls are under the list, within thumb reach. On a wide screen they have their own column. */
-function WorkspaceLayout({ status, isIdle, controls, listProps }) {
-  if (!useIsWideLayout()) {
-    return (
-      <>
-        <WaitingList {...listProps} header={status} />
-        <View style={[styles.controls, styles.pinnedControls]}>{controls}</View>
-      </>
-    );
-  }
-  return (
-    <View style={styles.columns}>
-      <ScrollView style={styles.column} contentContainerStyle={styles.counterColumn}>
-        {status}
-        {isIdle && (
-          <View style={styles.idleCard}>
-            <EmptyState icon="megaphone-outline" title="No current token" message="The token you call appears here." />
-          </View>
-        )}
-        <View style={styles.controls}>{controls}</View>
-      </ScrollView>
-      <View style={styles.column}>
-        <WaitingList {...listProps} />
-      </View>
-    </View>
-  );
-}
 
 /** The current token, the waiting list and the controls of one counter. */
-export default function CounterWorkspace({ counter, department, onClaim }) {
+export default function CounterWorkspace({ counter, department, onClaim, onTakeOver }) {
   const { member } = useSession();
   const { isOnline } = useConnection();
   const waitingResult = useWaitingTokens();
@@ -108,7 +54,7 @@ export default function CounterWorkspace({ counter, department, onClaim }) {
     },
   ];
   const controls = needsClaim ? (
-    <ClaimButton counter={counter} onClaim={onClaim} />
+    <ClaimCounterButton counter={counter} onClaim={onClaim} onTakeOver={onTakeOver} />
   ) : (
     <CounterControls
       token={token}
@@ -129,7 +75,7 @@ export default function CounterWorkspace({ counter, department, onClaim }) {
     <>
       <DataState result={combineResults([waitingResult, calledResult])}>
         {() => (
-          <WorkspaceLayout
+          <CounterLayout
             status={<CounterStatus counter={counter} token={token} />}
             isIdle={!token}
             controls={controls}

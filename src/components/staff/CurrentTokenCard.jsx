@@ -21,11 +21,7 @@ function ElapsedTimeBadge({ token }) {
 }
 
 export default function CurrentTokenCard({ token }) {
-  const details = [
-    token.isPriority && "Priority",
-    token.note,
-    `Waited ${formatMinutes(token.calledAt - token.issuedAt)}`,
-  ];
+  const details = [token.isPriority && "Priority", `Waited ${formatMinutes(token.calledAt - token.issuedAt)}`];
   return (
     <Card style={styles.card}>
       <ElapsedTimeBadge token={token} />
@@ -33,6 +29,11 @@ export default function CurrentTokenCard({ token }) {
       {token.customerName && (
         <Text variant="subheading" isCentered>
           {token.customerName}
+        </Text>
+      )}
+      {token.note && (
+        <Text tone="secondary" isCentered>
+          {token.note}
         </Text>
       )}
       <Text tone="muted" isCentered>

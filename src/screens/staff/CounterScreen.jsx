@@ -6,10 +6,11 @@ import ChangeCounterSheet from "../../components/staff/ChangeCounterSheet";
 import CounterPicker from "../../components/staff/CounterPicker";
 import CounterWorkspace from "../../components/staff/CounterWorkspace";
 import NoDepartmentsState from "../../components/staff/NoDepartmentsState";
+import TakeoverModal from "../../components/staff/TakeoverModal";
 import { useCounterSelection } from "../../hooks/useCounterSelection";
 import { useQueueWarmup } from "../../hooks/useQueueAction";
 
-function SelectedCounter({ counter, department, groups, claimCounter }) {
+function SelectedCounter({ selection: { counter, department, groups }, ...claimProps }) {
   const [isChanging, setIsChanging] = useState(false);
   const changeAction = (
     <HeaderAction
@@ -21,30 +22,21 @@ function SelectedCounter({ counter, department, groups, claimCounter }) {
   );
   return (
     <Screen title={counter.name} subtitle={department.name} headerAction={changeAction} isScrollable={false} isWide>
-      <CounterWorkspace key={counter.id} counter={counter} department={department} onClaim={claimCounter} />
+      <CounterWorkspace key={counter.id} counter={counter} department={department} {...claimProps} />
       {isChanging && (
-        <ChangeCounterSheet
-          counter={counter}
-          groups={groups}
-          onClaim={claimCounter}
-          onClose={() => setIsChanging(false)}
-        />
+        <ChangeCounterSheet counter={counter} groups={groups} {...claimProps} onClose={() => setIsChanging(false)} />
       )}
     </Screen>
   );
 }
 
-export default function CounterScreen() {
-  const selection = useCounterSelection();
-  useQueueWarmup();
-
-  if (selection.counter) return <SelectedCounter {...selection} />;
+function CounterChoice({ selection, ...claimProps }) {
   return (
     <Screen title="Counter" subtitle="Choose where you're working">
       <DataState result={selection}>
         {() =>
           selection.groups.length > 0 ? (
-            <CounterPicker groups={selection.groups} onClaim={selection.claimCounter} />
+            <CounterPicker groups={selection.groups} {...claimProps} />
           ) : (
             <NoDepartmentsState
               title="No counters yet"
@@ -54,5 +46,23 @@ export default function CounterScreen() {
         }
       </DataState>
     </Screen>
+  );
+}
+
+export default function CounterScreen() {
+  const selection = useCounterSelection();
+  const [counterToTakeOver, setCounterToTakeOver] = useState(null);
+  useQueueWarmup();
+
+  const Content = selection.counter ? SelectedCounter : CounterChoice;
+  return (
+    <>
+      <Content selection={selection} onClaim={selection.claimCounter} onTakeOver={setCounterToTakeOver} />
+      <TakeoverModal
+        counter={counterToTakeOver}
+        onClaim={selection.claimCounter}
+        onClose={() => setCounterToTakeOver(null)}
+      />
+    </>
   );
 }

@@ -1,0 +1,33 @@
+import { ScrollView, View } from "react-native";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { styles } from "../../styles/staff/CounterLayout.styles";
+import EmptyState from "../EmptyState";
+import WaitingList from "./WaitingList";
+
+/** On a phone the controls are under the list, within thumb reach. On a wide screen they have their own column. */
+export default function CounterLayout({ status, isIdle, controls, listProps }) {
+  if (!useIsWideLayout()) {
+    return (
+      <>
+        <WaitingList {...listProps} header={status} />
+        <View style={[styles.controls, styles.pinnedControls]}>{controls}</View>
+      </>
+    );
+  }
+  return (
+    <View style={styles.columns}>
+      <ScrollView style={styles.column} contentContainerStyle={styles.counterColumn}>
+        {status}
+        {isIdle && (
+          <View style={styles.idleCard}>
+            <EmptyState icon="megaphone-outline" title="No current token" message="The token you call appears here." />
+          </View>
+        )}
+        <View style={styles.controls}>{controls}</View>
+      </ScrollView>
+      <View style={styles.column}>
+        <WaitingList {...listProps} />
+      </View>
+    </View>
+  );
+}
