@@ -10,7 +10,8 @@ const SEED = 20270110;
 const ACTION_COUNT = 5000;
 const COUNTER_NAMES = ["1", "2", "3", "4", "5"];
 const LOSS_RATE = 0.1;
-const TIMEOUT_MS = 20 * 60 * 1000;
+const OPEN_TOKEN_TARGET = 20;
+const TIMEOUT_MS = 10 * 60 * 1000;
 
 // What a counter does with a called token. Each list ends with the counter free.
 const OUTCOMES = [
@@ -27,14 +28,14 @@ function createRandomSource(seed) {
 
 /** One staff member at one counter. `log` is what all of them were told, and what the tokens are compared with. */
 function createOperator({ client, departmentId, otherDepartmentId, counterId, getRandom, log }) {
-  /** As the app does, repeats the request with the same requestId until a response arrives. */
+  /** As the app does, repeats the request after each lost response. Every repetition must return the same token. */
   async function sendAction(actionName, parameters) {
     const request = { requestId: randomUUID(), ...parameters };
     log.actionCount += 1;
-    let result = await client[actionName](request);
+    const result = await client[actionName](request);
     while (getRandom() < LOSS_RATE) {
       log.lostResponseCount += 1;
-      result = await client[actionName](request);
+      expect((await client[actionName](request)).tokenId).toBe(result.tokenId);
     }
     return result;
   }
@@ -48,8 +49,8 @@ function createOperator({ client, departmentId, otherDepartmentId, counterId, ge
     const { tokenId } = await sendAction("callNextToken", { counterId });
     if (!tokenId) return false;
     const actionNames = OUTCOMES[Math.floor(getRandom() * OUTCOMES.length)];
-    for (const actionName of actionNames)
-      await sendAction(actionName, { tokenId, targetDepartmentId: otherDepartmentId });
+    const parameters = { tokenId, targetDepartmentId: otherDepartmentId };
+    for (const actionName of actionNames) await sendAction(actionName, parameters);
     if (actionNames.at(-1) !== "transferToken") {
       const status = actionNames.at(-1) === "completeToken" ? "done" : "no_show";
       log.finishedTokens.push({ id: tokenId, status, recallCount: Number(actionNames.includes("recallToken")) });
@@ -75,8 +76,9 @@ async function createOperators(company, log) {
 
 async function runOperator({ issueToken, handleNextToken }, log) {
   while (log.actionCount < ACTION_COUNT) {
-    if (!(await handleNextToken())) await issueToken();
-    else if (log.issuedIds.length - log.finishedTokens.length < 20) await issueToken();
+    const hasCalledToken = await handleNextToken();
+    const openTokenCount = log.issuedIds.length - log.finishedTokens.length;
+    if (!hasCalledToken || openTokenCount < OPEN_TOKEN_TARGET) await issueToken();
   }
 }
 
