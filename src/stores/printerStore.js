@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { DEFAULT_PAPER_WIDTH_MM } from "../lib/printing/paper";
 import { createTicket } from "../lib/printing/ticket";
 import { createTicketEncoder } from "../lib/printing/ticketEncoder";
+import { readStoredValue } from "../lib/storage";
 
 const STORAGE_KEY = "device:printer";
 const MAX_JOB_COUNT = 100;
@@ -18,12 +19,7 @@ export function createPrinterStore({ platform: { bluetooth, storage, textRasteri
   let lastFailure = null;
 
   async function loadConfig() {
-    // An unreadable configuration is the same as none: the user pairs again.
-    const printerConfig = await storage
-      .getItem(STORAGE_KEY)
-      .then(JSON.parse)
-      .catch(() => null);
-    store.setState({ isLoading: false, printerConfig });
+    store.setState({ isLoading: false, printerConfig: await readStoredValue(storage, STORAGE_KEY) });
   }
 
   function saveConfig(printerConfig) {
