@@ -103,8 +103,10 @@ test("cancelling leaves the display running", async () => {
 test("an abandoned prompt closes after two minutes", async () => {
   const app = await renderDisplay(await createTestCompany());
   const timeoutSpy = jest.spyOn(globalThis, "setTimeout");
-  await openPrompt(app);
+  act(() => app.platform.screen.pressBackButton());
   const [runTimeout] = timeoutSpy.mock.calls.find(([, delayMs]) => delayMs === 2 * 60 * 1000);
+  timeoutSpy.mockRestore();
+  await app.findByText(PROMPT_TITLE);
 
   act(() => runTimeout());
 
