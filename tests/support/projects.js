@@ -9,10 +9,12 @@ export const APP_PROJECT_ID = "demo-callboard";
 export const TEST_PROJECT_IDS = {
   app: APP_PROJECT_ID,
   billingSchedule: "demo-callboard-billing",
+  bulkCancellation: "demo-callboard-bulk-cancel",
   dailyReports: "demo-callboard-daily-reports",
   dayCloseSchedule: "demo-callboard-day-close",
   deletionSchedule: "demo-callboard-deletion",
   exportPaging: "demo-callboard-export-paging",
   faults: "demo-callboard-faults",
+  races: "demo-callboard-races",
   rules: "demo-callboard-rules",
 };

@@ -1,5 +1,6 @@
 import { BATCH_SIZE } from "../../../functions/src/queue/tokenWriter.js";
 import { readDocuments } from "../../support/fixtures.js";
+import { TEST_PROJECT_IDS } from "../../support/projects.js";
 import {
   createTestQueue,
   createTokenWithStatus,
@@ -34,7 +35,7 @@ test("closeQueue leaves a serving token and other departments' tokens", async ()
 });
 
 test("closeQueue cancels more tokens than one batch holds", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId: TEST_PROJECT_IDS.bulkCancellation });
   await seedWaitingTokens(queue, BATCH_SIZE + 1);
 
   await queue.admin.client.closeQueue({ departmentId: queue.departmentId });

@@ -1,6 +1,7 @@
 import { closeDayIfDue } from "../../../functions/src/queue/dayClose.js";
 import { BATCH_SIZE } from "../../../functions/src/queue/tokenWriter.js";
 import { callNextToken, readDocument, readDocuments } from "../../support/fixtures.js";
+import { TEST_PROJECT_IDS } from "../../support/projects.js";
 import {
   createTestQueue,
   createTokenWithStatus,
@@ -157,7 +158,7 @@ test.each([
   ["before the counters are released", 3],
   ["before nextResetAt is written", 4],
 ])("a close that is interrupted %s is finished by the next run", async (_, transactionIndex) => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId: TEST_PROJECT_IDS.bulkCancellation });
   await seedWaitingTokens(queue, BATCH_SIZE + 1);
   await callNextToken(queue.staff.client, queue.counterId);
   interceptTransaction(queue.server.db, transactionIndex, () => Promise.reject(new Error("instance stopped")));

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { formatLabel } from "../../../domain/tokens.js";
 import { addMember, callNextToken, issueTokens, readDocument, readDocuments } from "../../support/fixtures.js";
+import { TEST_PROJECT_IDS } from "../../support/projects.js";
 import {
   createTestQueue,
   createTokenWithStatus,
@@ -13,10 +14,12 @@ import {
 import { expectQueueInvariants } from "../../support/queueInvariants.js";
 import { synchronizeCommits } from "../../support/transactionControl.js";
 
+const projectId = TEST_PROJECT_IDS.races;
+
 afterEach(() => jest.restoreAllMocks());
 
 test("field scenario 1: 50 simultaneous issues, one of them sent twice, get 50 consecutive numbers", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   const requestIds = Array.from({ length: 50 }, () => randomUUID());
 
   const results = await Promise.all(
@@ -29,7 +32,7 @@ test("field scenario 1: 50 simultaneous issues, one of them sent twice, get 50 c
 });
 
 test("issuedAt follows number order in a burst, even when the clock steps backward", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   await issueToken(queue);
   queue.server.clock.advanceTime(-1000);
 
@@ -41,7 +44,7 @@ test("issuedAt follows number order in a burst, even when the clock steps backwa
 });
 
 test("field scenario 2: of two counters that call the one waiting token, one gets an empty queue", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   await issueToken(queue);
   synchronizeCommits(queue.server.db, 2);
 
@@ -55,7 +58,7 @@ test("field scenario 2: of two counters that call the one waiting token, one get
 });
 
 test.each([1, 2])("simultaneous calls with one requestId call one token, with %i waiting", async (waitingCount) => {
-  const { server, staff, refs, departmentId, counterId } = await createTestQueue();
+  const { server, staff, refs, departmentId, counterId } = await createTestQueue({ projectId });
   await issueTokens(staff.client, departmentId, waitingCount);
   const request = { requestId: randomUUID(), counterId };
   synchronizeCommits(server.db, 2);
@@ -67,7 +70,7 @@ test.each([1, 2])("simultaneous calls with one requestId call one token, with %i
 });
 
 test("simultaneous recalls with one requestId count once", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   const request = { requestId: randomUUID(), tokenId: await createTokenWithStatus(queue, "called") };
   synchronizeCommits(queue.server.db, 2);
 
@@ -77,7 +80,7 @@ test("simultaneous recalls with one requestId count once", async () => {
 });
 
 test("two calls at one counter leave it with one token", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   const { server, staff, departmentId, counterId } = queue;
   const tokens = await issueTokens(staff.client, departmentId, 2);
   synchronizeCommits(server.db, 2);
@@ -89,7 +92,7 @@ test("two calls at one counter leave it with one token", async () => {
 });
 
 test("a member who claims two counters at once holds one", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   const { server, staff, counterId, secondCounterId } = queue;
   synchronizeCommits(server.db, 2);
 
@@ -100,7 +103,7 @@ test("a member who claims two counters at once holds one", async () => {
 });
 
 test("of two members who claim one counter at once, one is refused", async () => {
-  const { server, staff, admin, counterId } = await createTestQueue();
+  const { server, staff, admin, counterId } = await createTestQueue({ projectId });
   synchronizeCommits(server.db, 2);
 
   const outcomes = await getOutcomes([staff, admin].map(({ client }) => client.claimCounter({ counterId })));
@@ -109,7 +112,7 @@ test("of two members who claim one counter at once, one is refused", async () =>
 });
 
 test("simultaneous completions both reach queueStats", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   const colleagueQueue = { ...queue, staff: await addMember(queue), counterId: queue.secondCounterId };
   const tokenIds = [
     await createTokenWithStatus(queue, "serving"),
@@ -130,7 +133,7 @@ test.each([
       sendTokenAction(queue.admin, "transferToken", tokenId, { targetDepartmentId }),
   ],
 ])("a department is never archived while a token is %s into it", async (_, addToken) => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   const { tokenId } = await issueToken(queue);
   const { departmentId } = queue.pharmacy;
   synchronizeCommits(queue.server.db, 2);
@@ -145,7 +148,7 @@ test.each([
 });
 
 test("a counter is never deleted while a token is called to it", async () => {
-  const queue = await createTestQueue();
+  const queue = await createTestQueue({ projectId });
   await issueToken(queue);
   synchronizeCommits(queue.server.db, 2);
 
