@@ -23,14 +23,14 @@ export function useManageSummaries() {
   const { counters, ...countersResult } = useCounters();
   const { members, ...membersResult } = useMembers();
   const { invites, ...invitesResult } = useInvites();
-  const { displays, ...displaysResult } = useDisplays();
+  const { displays, isStatusKnown } = useDisplays();
 
   return {
     departments: areLoaded(departmentsResult, countersResult)
       ? summarizeDepartments(departments, counters)
       : "Queues and counters",
     staff: areLoaded(membersResult, invitesResult) ? summarizeStaff(members, invites, nowMs) : "Members and invites",
-    displays: areLoaded(displaysResult) ? summarizeDisplays(displays, nowMs) : "TVs that show the queue",
+    displays: isStatusKnown ? summarizeDisplays(displays, nowMs) : "TVs that show the queue",
     plan: summarizePlan(company, isPro),
   };
 }

@@ -1,8 +1,9 @@
-import { fireEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, waitFor } from "@testing-library/react-native";
 import { serializeFields } from "../../functions/src/core/documents.js";
 import { pairTestDisplay } from "../support/displayFixtures.js";
 import { BILLING_DEPARTMENT, createTestCompany, PHARMACY_DEPARTMENT, readDocuments } from "../support/fixtures.js";
 import { createFakeCamera } from "../support/platform/camera";
+import { DAY_MS } from "../support/queueFixtures.js";
 import { renderApp } from "../support/renderApp";
 
 async function openDisplays({ admin }, platform) {
@@ -112,6 +113,27 @@ describe("a paired display", () => {
     await company.refs.displays.doc(displayId).update(serializeFields({ lastSeenAt: Date.now() - 10.5 * 60_000 }));
 
     expect(await app.findByText(/^Offline for 1\d min$/)).toBeOnTheScreen();
+  });
+
+  test("that has been offline for days is marked with their count", async () => {
+    const company = await createTestCompany();
+    const { displayId } = await pairTestDisplay(company);
+    await company.refs.displays.doc(displayId).update(serializeFields({ lastSeenAt: Date.now() - 3.5 * DAY_MS }));
+
+    const app = await openDisplays(company);
+
+    expect(await app.findByText("Offline for 3 days")).toBeOnTheScreen();
+  });
+
+  test("has an unknown status while the admin's own device is offline", async () => {
+    const company = await createTestCompany();
+    await pairTestDisplay(company);
+    const app = await openDisplays(company);
+    await app.findByText("Online");
+
+    act(() => app.platform.network.setConnected(false));
+
+    expect(await app.findByText("Status unknown")).toBeOnTheScreen();
   });
 
   test("can be renamed, and given a message and spoken calls", async () => {

@@ -1,8 +1,6 @@
-import { View } from "react-native";
 import { isDisplayOnline } from "../../../domain/displays";
-import { formatCount, formatDate, formatMinutes } from "../../lib/format";
-import { styles } from "../../styles/admin/DisplayRow.styles";
-import Badge from "../Badge";
+import { formatCount, formatMinutes } from "../../lib/format";
+import BadgeRow from "../BadgeRow";
 import IconButton from "../IconButton";
 import ListRow from "../ListRow";
 
@@ -16,15 +14,19 @@ function formatDepartments({ departmentIds }, departments) {
   return nameList.length > MAX_NAME_LIST_LENGTH ? formatCount(names.length, "department") : nameList;
 }
 
-function getStatusBadge(display, nowMs, timeZone) {
+function getStatusBadge(display, nowMs) {
   if (isDisplayOnline(display, nowMs)) return { label: "Online", tone: "success", icon: "wifi" };
   const durationMs = nowMs - display.lastSeenAt;
-  const period =
-    durationMs < DAY_MS ? `for ${formatMinutes(durationMs)}` : `since ${formatDate(display.lastSeenAt, timeZone)}`;
-  return { label: `Offline ${period}`, tone: "failure", icon: "cloud-offline" };
+  const dayCount = Math.floor(durationMs / DAY_MS);
+  const duration = dayCount > 0 ? formatCount(dayCount, "day") : formatMinutes(durationMs);
+  return { label: `Offline for ${duration}`, tone: "failure", icon: "cloud-offline" };
 }
 
-export default function DisplayRow({ display, departments, nowMs, timeZone, isReadOnly, onPress, onOpenMenu }) {
+export default function DisplayRow({ display, departments, nowMs, isStatusKnown, isReadOnly, onPress, onOpenMenu }) {
+  const badges = [
+    isStatusKnown ? getStatusBadge(display, nowMs) : { label: "Status unknown" },
+    isReadOnly && { label: "Read-only", icon: "lock-closed", tone: "warning" },
+  ];
   return (
     <ListRow
       title={display.name}
@@ -33,10 +35,7 @@ export default function DisplayRow({ display, departments, nowMs, timeZone, isRe
       action={<IconButton icon="ellipsis-horizontal" label={`More actions for ${display.name}`} onPress={onOpenMenu} />}
       onPress={onPress}
     >
-      <View style={styles.badges}>
-        <Badge {...getStatusBadge(display, nowMs, timeZone)} />
-        {isReadOnly && <Badge label="Read-only" icon="lock-closed" tone="warning" />}
-      </View>
+      <BadgeRow badges={badges} />
     </ListRow>
   );
 }

@@ -16,14 +16,12 @@ import { useDisplays } from "../../hooks/useDisplays";
 import { combineResults } from "../../hooks/useLiveData";
 import { usePlan } from "../../hooks/usePlan";
 import { useRuntime } from "../../hooks/useRuntime";
-import { useSession } from "../../hooks/useSession";
 
 const STATUS_INTERVAL_MS = 10_000;
 
 export default function DisplaysScreen({ navigation }) {
   const { api } = useRuntime();
-  const { company } = useSession();
-  const { displays, ...displaysResult } = useDisplays();
+  const { displays, isStatusKnown, ...displaysResult } = useDisplays();
   const { departments, ...departmentsResult } = useDepartments();
   const { isPro, isCovered } = usePlan();
   const nowMs = useCurrentTime(STATUS_INTERVAL_MS);
@@ -67,7 +65,7 @@ export default function DisplaysScreen({ navigation }) {
         display={display}
         departments={departments}
         nowMs={nowMs}
-        timeZone={company.timeZone}
+        isStatusKnown={isStatusKnown}
         isReadOnly={isReadOnly(display)}
         onPress={() => openForm({ displayId: display.id })}
         onOpenMenu={() => setMenuDisplay(display)}
