@@ -3,6 +3,7 @@ import { useToast } from "react-native-toast-notifications";
 import { SIZE_LIMITS } from "../../../domain/limits";
 import { addDisplaySchema, updateDisplaySchema } from "../../../domain/schemas/display";
 import { useActionForm } from "../../hooks/useActionForm";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { usePlan } from "../../hooks/usePlan";
 import { useRuntime } from "../../hooks/useRuntime";
 import Button from "../Button";
@@ -34,6 +35,7 @@ function getDefaultValues({ mode, display, displayCount, departments }) {
 /** `mode` is "add", or "edit" or "replace" with the existing `display`. */
 export default function DisplayForm({ mode, title, display, displayCount, departments }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const toast = useToast();
   const { api } = useRuntime();
   const { isCovered } = usePlan();
@@ -48,7 +50,7 @@ export default function DisplayForm({ mode, title, display, displayCount, depart
     const saveAction = isPairing ? api.company.addDisplay : api.company.updateDisplay;
     await saveAction({ ...values, departmentIds });
     toast.show(`${values.name} was ${isPairing ? "paired" : "saved"}.`, { type: "success" });
-    navigation.goBack();
+    closeScreen();
   }
 
   const form = useActionForm({
