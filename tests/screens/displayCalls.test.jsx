@@ -17,6 +17,7 @@ import {
   PHARMACY_DEPARTMENT,
 } from "../support/fixtures.js";
 import { DAY_MS, sendTokenAction } from "../support/queueFixtures.js";
+import { interceptTimeouts, restoreTimeouts } from "../support/timeouts";
 
 const THREE_COUNTER_DEPARTMENT = { ...BILLING_DEPARTMENT, counterNames: ["Counter 1", "Counter 2", "Counter 3"] };
 
@@ -50,6 +51,7 @@ function holdEachCall(mock) {
 afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();
+  restoreTimeouts();
 });
 
 describe("a new call", () => {
@@ -185,6 +187,8 @@ describe("sound", () => {
     const app = await renderDisplay(company);
     const { playChime } = app.platform.audio;
     const endChime = holdEachCall(playChime);
+    // The flash and the chime both time out after 5 s, which three calls can take on a loaded machine.
+    interceptTimeouts(5000);
 
     await callThreeTokens(company);
 

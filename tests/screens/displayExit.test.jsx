@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { findFlashingCall, renderDisplay } from "../support/displayScreen";
 import { addMember, callNextToken, createTestCompany, issueTokens, readDocuments } from "../support/fixtures.js";
 import { waitForSignInCode } from "../support/mailbox.js";
+import { interceptTimeouts, restoreTimeouts } from "../support/timeouts";
 
 const PROMPT_TITLE = "Exit display mode";
 const FORBIDDEN_MESSAGE = "Only an admin of Test Clinic can exit display mode.";
@@ -33,7 +34,7 @@ async function expectDisplayToRun(app, { admin, departments }) {
   expect(app.firebase.auth.currentUser.uid).toBe(app.displayId);
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(restoreTimeouts);
 
 test("a long press of 3 s on a corner opens the prompt", async () => {
   const app = await renderDisplay(await createTestCompany());
@@ -102,13 +103,10 @@ test("cancelling leaves the display running", async () => {
 
 test("an abandoned prompt closes after two minutes", async () => {
   const app = await renderDisplay(await createTestCompany());
-  const timeoutSpy = jest.spyOn(globalThis, "setTimeout");
-  act(() => app.platform.screen.pressBackButton());
-  const [runTimeout] = timeoutSpy.mock.calls.find(([, delayMs]) => delayMs === 2 * 60 * 1000);
-  timeoutSpy.mockRestore();
-  await app.findByText(PROMPT_TITLE);
+  const timeoutCallbacks = interceptTimeouts(2 * 60 * 1000);
+  await openPrompt(app);
 
-  act(() => runTimeout());
+  act(() => timeoutCallbacks.forEach((callback) => callback()));
 
   expect(app.queryByText(PROMPT_TITLE)).toBeNull();
 });
