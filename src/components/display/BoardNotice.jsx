@@ -4,7 +4,7 @@ import { createStyles } from "../../styles/display/BoardNotice.styles";
 import Icon from "../Icon";
 import BoardText from "./BoardText";
 
-/** A panel that takes the place of the calls, or of the whole board below its header. */
+/** A panel that replaces the calls, or the whole board below its header. */
 export default function BoardNotice({ icon, title, message }) {
   const { scale, colors } = useBoardTheme();
   const styles = useBoardStyles(createStyles);

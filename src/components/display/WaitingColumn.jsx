@@ -10,13 +10,13 @@ import WaitingCard from "./WaitingCard";
 const PAGE_DURATION_MS = 8000;
 
 function usePageRotation(pageCount) {
-  const [turnCount, setTurnCount] = useState(0);
+  const [rotationCount, setRotationCount] = useState(0);
   useEffect(() => {
     if (pageCount <= 1) return undefined;
-    const timer = setInterval(() => setTurnCount((count) => count + 1), PAGE_DURATION_MS);
+    const timer = setInterval(() => setRotationCount((count) => count + 1), PAGE_DURATION_MS);
     return () => clearInterval(timer);
   }, [pageCount]);
-  return turnCount % pageCount;
+  return rotationCount % pageCount;
 }
 
 function PageIndicator({ pageIndex, pageCount }) {

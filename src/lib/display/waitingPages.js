@@ -1,4 +1,4 @@
-/** Hands the rows that fit on one page to its departments in turn, so that a long queue cannot hide a short one. */
+/** Allocates the rows of one page to its departments round-robin, so that a long queue cannot hide a short one. */
 function allocateRows(queues, metrics) {
   const { pageHeight, cardBaseHeight, cardGap, rowHeight, columnCount } = metrics;
   const cards = queues.map((queue) => ({ ...queue, rowCount: 0 }));
