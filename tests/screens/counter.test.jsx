@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { fireEvent, waitFor } from "@testing-library/react-native";
+import { FlatList } from "react-native";
 import { pairTestDisplay } from "../support/displayFixtures.js";
 import { findFlashingCall } from "../support/displayScreen";
 import {
@@ -78,6 +79,16 @@ describe("calling", () => {
     await app.pressButton("Call now");
 
     expect(await app.findByLabelText("Current token B002")).toBeOnTheScreen();
+  });
+
+  test("calling a token scrolls it into view on a phone", async () => {
+    const { app } = await renderCounter();
+    const scrollToOffset = jest.spyOn(FlatList.prototype, "scrollToOffset");
+
+    await app.pressButton("Call Next");
+
+    await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0 }));
+    scrollToOffset.mockRestore();
   });
 
   test("a priority token is listed first, as it is called", async () => {

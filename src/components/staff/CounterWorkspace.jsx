@@ -77,7 +77,7 @@ export default function CounterWorkspace({ counter, department, onClaim, onTakeO
         {() => (
           <CounterLayout
             status={<CounterStatus counter={counter} token={token} />}
-            isIdle={!token}
+            currentTokenId={token?.id}
             controls={controls}
             listProps={listProps}
           />

@@ -11,7 +11,7 @@ import TokenRow from "./TokenRow";
 const TIME_UPDATE_INTERVAL_MS = 10_000;
 
 /** A department's waiting tokens, in call order. `header` and `footer` scroll with the list. */
-export default function WaitingList({ department, tokens, header, footer, onOpenMenu }) {
+export default function WaitingList({ ref, department, tokens, header, footer, onOpenMenu }) {
   const nowMs = useCurrentTime(TIME_UPDATE_INTERVAL_MS);
   const { allDepartments } = useDepartments();
   const { printJobs } = useTicketPrinting();
@@ -38,6 +38,7 @@ export default function WaitingList({ department, tokens, header, footer, onOpen
 
   return (
     <VirtualizedListCard
+      ref={ref}
       data={tokens}
       renderItem={renderToken}
       header={
