@@ -1,6 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
+import { useToast } from "react-native-toast-notifications";
 import { useAction } from "./useAction";
 import { useSession } from "./useSession";
 
@@ -10,9 +12,12 @@ function listFieldErrors({ details }, message) {
 
 /**
  * A form for a server action. It validates with the action's `schema`, to which it supplies `companyId`, and passes
- * the parsed values to `onSubmit`. A refusal appears beside its field, or else in `errorMessage`.
+ * the parsed values to `onSubmit`. A refusal appears beside its field, or else in `errorMessage`; if the user has
+ * left the screen, in a toast.
  */
 export function useActionForm({ schema, defaultValues, onSubmit }) {
+  const navigation = useNavigation();
+  const toast = useToast();
   const { companyId } = useSession();
   const [errorMessage, setErrorMessage] = useState(null);
   const form = useForm({
@@ -21,6 +26,10 @@ export function useActionForm({ schema, defaultValues, onSubmit }) {
   });
 
   function showError(message, error) {
+    if (!navigation.isFocused()) {
+      toast.show(`Not saved. ${message}`, { type: "danger" });
+      return;
+    }
     const fieldErrors = listFieldErrors(error, message).filter(([name]) => form.getValues(name) !== undefined);
     fieldErrors.forEach(([name, fieldMessage], index) =>
       form.setError(name, { message: fieldMessage }, { shouldFocus: index === 0 }),

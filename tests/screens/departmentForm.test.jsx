@@ -45,6 +45,17 @@ test("a double tap on Save sends one request", async () => {
   fetchSpy.mockRestore();
 });
 
+test("a refusal that arrives after the form was left is shown in a toast", async () => {
+  const { app } = await renderDepartments();
+  await fillNewDepartment(app, { prefix: "B" });
+  const backButton = app.getByRole("button", { name: "Back" });
+
+  fireEvent.press(app.getByRole("button", { name: "Save department" }));
+  fireEvent.press(backButton);
+
+  expect(await app.findByText("Not saved. Billing already uses this prefix.")).toBeOnTheScreen();
+});
+
 test("each invalid field gets its own message", async () => {
   const { app } = await renderDepartments();
   await fillNewDepartment(app, { name: " ", prefix: "P1" });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { DEFAULT_PRIORITY_OFFSET_MINUTES, updateDepartmentSchema } from "../../../domain/schemas/department";
 import { useActionForm } from "../../hooks/useActionForm";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { usePlan } from "../../hooks/usePlan";
 import { useRuntime } from "../../hooks/useRuntime";
 import Button from "../Button";
@@ -40,6 +41,7 @@ function getFormValues(department, counters) {
 /** Edits `department` and its `counters`, or creates a department if there is none. */
 export default function DepartmentForm({ department, counters }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { api } = useRuntime();
   const { isCovered } = usePlan();
   const isReadOnly = Boolean(department) && !isCovered("departments", department.id);
@@ -50,7 +52,7 @@ export default function DepartmentForm({ department, counters }) {
     } else {
       await api.company.createDepartment({ ...settings, counterNames: editedCounters.map(({ name }) => name) });
     }
-    navigation.goBack();
+    closeScreen();
   }
 
   const form = useActionForm({
