@@ -43,7 +43,7 @@ function createActionGroup(actionNames, callAction) {
 export function createApi({ functions, db, createUuid, getIdentity, onNetworkError }) {
   async function callAction(callableName, action, parameters, timeoutMs = DEFAULT_TIMEOUT_MS) {
     const request = { action, companyId: getIdentity?.()?.companyId ?? undefined, ...parameters };
-    // The SDK encodes undefined as null, which an optional parameter does not accept.
+    // The SDK encodes undefined as null, which would remove the value of a nullable parameter.
     const data = Object.fromEntries(Object.entries(request).filter(([, value]) => value !== undefined));
     try {
       // The SDK's own timeout starts only after the ID token refresh, which can stall as well.

@@ -3,7 +3,7 @@ import { radii, spacing } from "./theme";
 
 export const styles = StyleSheet.create({
   // The container keeps the badge at its content width in both row and column parents.
-  container: { flexDirection: "row", alignItems: "center" },
+  container: { flexDirection: "row", alignItems: "center", maxWidth: "100%" },
   centered: { justifyContent: "center" },
   badge: {
     flexShrink: 1,

@@ -71,7 +71,10 @@ export const scenes = {
     await page.getByText("Use at most 40 characters.").waitFor();
     await capture(page, "invalid");
     await page.getByLabel("Customer name").fill("");
-    await captureSheet({ page, capture }, /^Issue .* token$/, "issued", "Token issued");
+    await page.route("**/handleQueueAction", (route) => route.abort());
+    await captureSheet({ page, capture }, /^Issue .* token$/, "unanswered", "No answer from the server");
+    await page.unroute("**/handleQueueAction");
+    await captureSheet({ page, capture }, "Try again", "issued", "Token issued");
     await company.refs.company.update({ planExpiresAt: new Date(0) });
     await page.getByRole("dialog").waitFor({ state: "hidden" });
     await page.getByText("Read-only").first().waitFor();

@@ -5,7 +5,7 @@ import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { usePlan } from "../../hooks/usePlan";
 import { formatCount, formatMinutes, NO_VALUE } from "../../lib/format";
 import { styles } from "../../styles/admin/DepartmentQueueCard.styles";
-import Badge from "../Badge";
+import BadgeRow from "../BadgeRow";
 import Card from "../Card";
 import PrefixBadge from "../PrefixBadge";
 import Stat from "../Stat";
@@ -23,6 +23,11 @@ export default function DepartmentQueueCard({ department, counters, waitingToken
   const openCounterCount = counters.filter(({ staffUserId }) => staffUserId).length;
   const longestWaitMs = getLongestWaitMs(waitingTokens, nowMs);
   const isOverTarget = targetWaitMinutes !== null && longestWaitMs > targetWaitMinutes * 60_000;
+  const badges = [
+    isOverTarget && { label: "Long wait", icon: "time", tone: "warning" },
+    !active && { label: "Inactive", icon: "pause" },
+    !isCovered("departments", id) && { label: "Read-only", icon: "lock-closed" },
+  ];
 
   return (
     <>
@@ -34,11 +39,7 @@ export default function DepartmentQueueCard({ department, counters, waitingToken
             <Text variant="caption" tone="muted">
               {openCounterCount} of {formatCount(counters.length, "counter")} open
             </Text>
-          </View>
-          <View style={styles.badges}>
-            {isOverTarget && <Badge tone="warning" icon="time" label="Long wait" />}
-            {!active && <Badge label="Inactive" />}
-            {!isCovered("departments", id) && <Badge icon="lock-closed" label="Read-only" />}
+            <BadgeRow badges={badges} />
           </View>
         </View>
         <View style={styles.stats}>

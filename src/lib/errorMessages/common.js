@@ -11,7 +11,7 @@ export const commonErrorMessages = {
   ADMIN_REQUIRED: "Only an admin can do this.",
   DEPARTMENT_FORBIDDEN: "You're not assigned to this department. Ask an admin to add you.",
   INVALID_INPUT: ({ fieldErrors }) => Object.values(fieldErrors)[0],
-  LOAD_FAILED: "This couldn't be loaded. Try again.",
+  LOAD_FAILED: "Check your connection and try again.",
   MEMBER_DISABLED: "An admin has disabled your account. Ask them to enable it, then sign in again.",
   NETWORK: "No answer from the server. Check your connection, and whether it went through, before you try again.",
   NOT_A_MEMBER: "You're no longer a member of this company. Ask an admin for a new invite.",

@@ -4,6 +4,5 @@ import { spacing } from "../theme";
 export const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   titles: { flex: 1, gap: spacing.xxs },
-  badges: { alignItems: "flex-end", gap: spacing.xs, maxWidth: "40%" },
   stats: { flexDirection: "row", gap: spacing.sm },
 });
