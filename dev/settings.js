@@ -13,7 +13,11 @@ export const PORTS = {
   metro: 8081,
 };
 
-export const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`;
+export function getFunctionsUrl(host, port = PORTS.functions) {
+  return `http://${host}:${port}/${PROJECT_ID}/us-central1`;
+}
+
+export const FUNCTIONS_URL = getFunctionsUrl(LOOPBACK_HOST);
 export const PREVIEW_URL = `http://localhost:${PORTS.metro}`;
 
 /** Environment variables that point firebase-admin at the emulators. */

@@ -20,6 +20,7 @@ const COUNTER_ACTIONS = ["claimCounter", "releaseCounter", "releaseOwnCounter"];
 const REPORT_ACTIONS = ["getReport", "exportReport"];
 
 const QUEUE_TIMEOUT_MS = 10_000;
+const SERVER_TIME_TIMEOUT_MS = 4000;
 const DEFAULT_TIMEOUT_MS = 30_000;
 const REPORT_TIMEOUT_MS = 60_000;
 const RETRY_OPTIONS = { retries: 2, minTimeout: 1000, factor: 3, shouldRetry: ({ reason }) => reason === "NETWORK" };
@@ -32,6 +33,29 @@ function convertCallError(error) {
   return new DomainError("NETWORK", `the callable gave no result: ${error.code ?? error.message}`);
 }
 
+/**
+ * Uses the callable protocol directly, because the SDK cannot abort a request. This one is polled during an outage,
+ * and stalled requests would otherwise use up the system's few connections per host and block the recovery.
+ */
+async function fetchServerTime(functionsUrl) {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), SERVER_TIME_TIMEOUT_MS);
+  try {
+    const response = await fetch(`${functionsUrl}/handleQueueAction`, {
+      method: "POST",
+      headers: { "Content-Type": "application/json" },
+      body: JSON.stringify({ data: { action: "getServerTime" } }),
+      signal: controller.signal,
+    });
+    const { result } = await response.json();
+    return { serverTimeMs: result.serverTimeMs };
+  } catch (error) {
+    throw convertCallError(error);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 function createActionGroup(actionNames, callAction) {
   return Object.fromEntries(actionNames.map((action) => [action, (parameters) => callAction(action, parameters)]));
 }
@@ -40,7 +64,7 @@ function createActionGroup(actionNames, callAction) {
  * The only caller of the server. Each method throws a DomainError, whose reason is NETWORK if the outcome is unknown.
  * `getIdentity` supplies the companyId of every action; `onNetworkError` is told of each unanswered queue action.
  */
-export function createApi({ functions, db, createUuid, getIdentity, onNetworkError }) {
+export function createApi({ functions, functionsUrl, db, createUuid, getIdentity, onNetworkError }) {
   async function callAction(callableName, action, parameters, timeoutMs = DEFAULT_TIMEOUT_MS) {
     const request = { action, companyId: getIdentity?.()?.companyId ?? undefined, ...parameters };
     // The SDK encodes undefined as null, which would remove the value of a nullable parameter.
@@ -84,7 +108,7 @@ export function createApi({ functions, db, createUuid, getIdentity, onNetworkErr
       ),
       ...createActionGroup(COUNTER_ACTIONS, callQueueAction),
       closeQueue: (parameters) => callAction("handleQueueAction", "closeQueue", parameters),
-      getServerTime: () => callAction("handleQueueAction", "getServerTime", {}, QUEUE_TIMEOUT_MS),
+      getServerTime: () => fetchServerTime(functionsUrl),
     },
     report: createActionGroup(REPORT_ACTIONS, (action, parameters) =>
       callAction("handleReportAction", action, parameters, REPORT_TIMEOUT_MS),

@@ -11,8 +11,8 @@ const RECONNECT_INTERVAL_MS = 2000;
 
 /**
  * Decides whether the device is online, and reconnects it. The Firestore SDK notices neither dropped packets nor a
- * restored network, and backs off for up to 60 s. So while online, a read over the listener connection tests it; while
- * offline, a callable is polled, and its first answer restarts that connection.
+ * restored network, and backs off for up to 60 s. So a periodic read over the listener connection tests it. While
+ * offline, a callable is polled too, and its first answer restarts that connection.
  */
 export function createConnectionStore({ db, network, clockStore, onReconnect }) {
   const store = createStore(() => ({ isOnline: true, offlineSince: null }));
@@ -20,27 +20,16 @@ export function createConnectionStore({ db, network, clockStore, onReconnect }) 
   let hasNetwork = true;
   let isRestarting = false;
   let latestProbeId = 0;
-  let timer;
-
-  function scheduleCheck() {
-    clearInterval(timer);
-    if (!isRunning) return;
-    timer = store.getState().isOnline
-      ? setInterval(probeUnlessRestarting, PROBE_INTERVAL_MS)
-      : setInterval(reconnectIfReachable, RECONNECT_INTERVAL_MS);
-  }
 
   function markOnline() {
     if (store.getState().isOnline || !hasNetwork) return;
     store.setState({ isOnline: true, offlineSince: null });
-    scheduleCheck();
     onReconnect();
   }
 
   function markOffline(offlineSince = clockStore.getCurrentTime()) {
     if (!store.getState().isOnline) return;
     store.setState({ isOnline: false, offlineSince });
-    scheduleCheck();
   }
 
   async function readProbeDocument() {
@@ -80,7 +69,8 @@ export function createConnectionStore({ db, network, clockStore, onReconnect }) 
   }
 
   async function reconnectIfReachable() {
-    const isReachable = hasNetwork && (await clockStore.synchronizeClock());
+    if (store.getState().isOnline || !hasNetwork) return;
+    const isReachable = await clockStore.synchronizeClock();
     if (isReachable && !store.getState().isOnline) await restartConnection();
   }
 
@@ -107,11 +97,14 @@ export function createConnectionStore({ db, network, clockStore, onReconnect }) 
     isRunning = true;
     const unsubscribers = [network.subscribe(handleNetworkChange), network.subscribeToForeground(handleForeground)];
     clockStore.synchronizeClock();
-    scheduleCheck();
     probeConnection();
+    const timers = [
+      setInterval(probeUnlessRestarting, PROBE_INTERVAL_MS),
+      setInterval(reconnectIfReachable, RECONNECT_INTERVAL_MS),
+    ];
     return () => {
       isRunning = false;
-      clearInterval(timer);
+      timers.forEach(clearInterval);
       unsubscribers.forEach((unsubscribe) => unsubscribe());
     };
   }

@@ -8,11 +8,12 @@ import { createSessionStore } from "./sessionStore";
 
 /** Connects the API and the stores of one running app to the services that its entry point handed in. */
 export function createRuntime({ firebase, platform }) {
-  const { auth, db, functions } = firebase;
+  const { auth, db, functions, functionsUrl } = firebase;
   const { storage, network, device } = platform;
 
   const api = createApi({
     functions,
+    functionsUrl,
     db,
     createUuid: device.createUuid,
     getIdentity: () => sessionStore.getState().identity,

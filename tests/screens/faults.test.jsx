@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { waitFor } from "@testing-library/react-native";
 import { findFlashingCall, listFlashingCalls, renderDisplay, skewDeviceClock } from "../support/displayScreen";
 import { startFaultProxy } from "../support/faultProxy.js";
@@ -9,6 +10,9 @@ import { createTestServer } from "../support/server.js";
 const OFFLINE_BANNER = "You're offline. Reconnecting…";
 // Dropped packets are noticed by the next probe: up to 15 s until it starts, and 8 s until it times out.
 const STALL_DETECTION_OPTIONS = { timeout: 60_000 };
+const ANDROID_REQUESTS_PER_HOST = 5;
+// Long enough for more polls than that.
+const POLLING_DURATION_MS = 15_000;
 
 let proxy;
 
@@ -175,6 +179,17 @@ describe("a display", () => {
 
     await app.findByLabelText("B002 → Counter 2");
     await app.waitUntilGone("Reconnecting");
+  });
+
+  test("leaves no stalled requests that could use up the system's connections", async () => {
+    const app = await renderDisplay(await createTestCompany(), { ports: proxy.ports });
+    proxy.stallConnections();
+    app.platform.network.setConnected(false);
+    app.platform.network.setConnected(true);
+
+    await delay(POLLING_DURATION_MS);
+
+    expect(proxy.countConnections("functions")).toBeLessThan(ANDROID_REQUESTS_PER_HOST);
   });
 
   test("shows its last state after a restart without a connection, and replays nothing", async () => {

@@ -15,7 +15,7 @@ export async function startFaultProxy() {
 
   function relayConnection(client, targetPort) {
     const server = connect(targetPort, LOOPBACK_HOST);
-    const connection = { isStalled: state === "stalled", responseFault: null, close: closeConnection };
+    const connection = { targetPort, isStalled: state === "stalled", responseFault: null, close: closeConnection };
     function closeConnection() {
       connections.delete(connection);
       client.destroy();
@@ -66,6 +66,8 @@ export async function startFaultProxy() {
       state = "stalled";
       connections.forEach((connection) => (connection.isStalled = true));
     },
+    countConnections: (serviceName) =>
+      [...connections].filter(({ targetPort }) => targetPort === PORTS[serviceName]).length,
     /** Lets new connections through. */
     restoreConnections() {
       state = "open";

@@ -5,7 +5,7 @@ import { connectFirestoreEmulator, terminate } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
 import { View } from "react-native";
 import App from "../../App";
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "../../dev/settings.js";
+import { getFunctionsUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from "../../dev/settings.js";
 import { createFirebase } from "../../src/lib/firebase";
 import { createTestPlatform } from "./platform/createTestPlatform";
 import { createTestServer } from "./server.js";
@@ -34,6 +34,7 @@ export function createEmulatorFirebase({ appName = randomUUID(), storage, ports 
   return createFirebase({
     appName,
     config: { apiKey: "test-api-key", projectId: PROJECT_ID },
+    functionsUrl: getFunctionsUrl(LOOPBACK_HOST, ports.functions),
     authPersistence: getReactNativePersistence(storage),
     configureServices({ auth, db, functions }) {
       connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${ports.auth}`, { disableWarnings: true });
