@@ -3,7 +3,7 @@ import path from "node:path";
 import { CommandError } from "../commands/command.js";
 
 // Below the 8 MB target, so that the check also fails if the full time zone data (0.5 MB more) returns.
-export const MAX_ANDROID_BUNDLE_BYTES = 7_500_000;
+const MAX_ANDROID_BUNDLE_BYTES = 7_500_000;
 
 const NON_PRODUCTION_SOURCE = /^\/?(dev|tests|benchmarks)\//;
 const LISTED_PACKAGE_COUNT = 15;

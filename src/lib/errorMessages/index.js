@@ -7,7 +7,7 @@ import { queueErrorMessages } from "./queue";
 import { reportErrorMessages } from "./report";
 
 /** Maps each error reason to the user's words, or to a function of the error's details that returns them. */
-export const ERROR_MESSAGES = {
+const ERROR_MESSAGES = {
   ...commonErrorMessages,
   ...accountErrorMessages,
   ...billingErrorMessages,

@@ -45,7 +45,7 @@ export function formatTokenCount(count) {
 }
 
 /** "09:00". */
-export function formatHour(hour) {
+function formatHour(hour) {
   return `${String(hour % 24).padStart(2, "0")}:00`;
 }
 
