@@ -12,3 +12,12 @@ jest.mock("firebase-functions/logger", () => ({
 afterAll(async () => {
   if (require("firebase-admin/app").getApps().length > 0) await require("../server.js").deleteAdminApps();
 });
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MIDNIGHT_MARGIN_MS = 60_000;
+
+// Test companies reset at midnight UTC, which would close the day of a test that is running on the real clock.
+beforeEach(async () => {
+  const remainingMs = DAY_MS - (jest.getRealSystemTime() % DAY_MS);
+  if (remainingMs < MIDNIGHT_MARGIN_MS) await require("node:timers/promises").setTimeout(remainingMs);
+});
